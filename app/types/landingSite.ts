@@ -1,0 +1,39 @@
+import { z } from "zod";
+
+export const SITE_REGIONS = [
+  "Antarctic Peninsula",
+  "South Shetland Islands",
+  "Weddell Sea",
+  "South Orkney Islands",
+  "South Georgia",
+  "Falkland Islands",
+  "Ross Sea",
+  "East Antarctica",
+  "Subantarctic Islands",
+] as const;
+export type SiteRegion = (typeof SITE_REGIONS)[number];
+
+/** A published limit and the year of its source. An absent limit is unknown, not unlimited. */
+const siteLimitSchema = z.object({ value: z.int().positive(), year: z.int().optional() });
+
+export const landingSiteSchema = z.object({
+  id: z.uuid(),
+  name: z.string().min(1).max(80),
+  alternateNames: z.array(z.string().max(120)).max(10),
+  region: z.enum(SITE_REGIONS),
+  lat: z.number().min(-90).max(90),
+  lon: z.number().min(-180).max(180),
+  notes: z.string().max(2000),
+  /** One hazard per line. */
+  hazards: z.string().max(2000).optional(),
+  /** One visit rule per line. */
+  rules: z.string().max(2000).optional(),
+  breedingSpeciesIds: z.array(z.string().max(80)).max(50),
+  hasSiteGuideline: z.boolean(),
+  maxShipPassengers: siteLimitSchema.optional(),
+  maxShipsPerDay: siteLimitSchema.optional(),
+  maxVisitorsAshore: siteLimitSchema.optional(),
+  bundled: z.boolean(),
+  edited: z.boolean(),
+});
+export type LandingSite = z.infer<typeof landingSiteSchema>;
