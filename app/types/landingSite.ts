@@ -1,5 +1,7 @@
 import { z } from "zod";
 
+import { syncFieldsSchema } from "./record";
+
 export const SITE_REGIONS = [
   "Antarctic Peninsula",
   "South Shetland Islands",
@@ -37,3 +39,7 @@ export const landingSiteSchema = z.object({
   edited: z.boolean(),
 });
 export type LandingSite = z.infer<typeof landingSiteSchema>;
+
+/** A site that a guide added, or an edited copy that overrides the bundled site with the same id. */
+export const siteEditSchema = landingSiteSchema.extend(syncFieldsSchema.shape);
+export type SiteEdit = z.infer<typeof siteEditSchema>;

@@ -1,0 +1,48 @@
+import { METERS_PER_NAUTICAL_MILE } from "../../constants/units";
+import type { Coordinates } from "../../types/position";
+import type { Units } from "../../types/settings";
+import { formatOneDecimal } from "../../utils/formatText";
+
+export const UNIT_SYSTEMS = {
+  nautical: { metersPerUnit: METERS_PER_NAUTICAL_MILE, distanceSymbol: "nm", speedSymbol: "kn" },
+  metric: { metersPerUnit: 1000, distanceSymbol: "km", speedSymbol: "km/h" },
+} as const;
+
+const COMPASS_POINTS = ["N", "NE", "E", "SE", "S", "SW", "W", "NW"];
+
+/** Rounds before splitting into degrees and minutes, so that 59.99′ carries into the degrees. */
+function formatAngle(angle: number, minuteDecimals: number): string {
+  const totalMinutes = Number((Math.abs(angle) * 60).toFixed(minuteDecimals));
+  const minutes = totalMinutes % 60;
+  return `${Math.floor(totalMinutes / 60)}°${minutes < 10 ? "0" : ""}${minutes.toFixed(minuteDecimals)}′`;
+}
+
+export function formatLatitude(lat: number, minuteDecimals = 1): string {
+  return `${formatAngle(lat, minuteDecimals)}${lat < 0 ? "S" : "N"}`;
+}
+
+export function formatLongitude(lon: number, minuteDecimals = 1): string {
+  return `${formatAngle(lon, minuteDecimals)}${lon < 0 ? "W" : "E"}`;
+}
+
+/** "64°46.8′S 63°00.0′W". */
+export function formatCoordinates({ lat, lon }: Coordinates): string {
+  return `${formatLatitude(lat)} ${formatLongitude(lon)}`;
+}
+
+/** "812.4", without the unit symbol. */
+export function formatDistanceValue(distanceM: number, units: Units): string {
+  return formatOneDecimal(distanceM / UNIT_SYSTEMS[units].metersPerUnit);
+}
+
+export function formatDistance(distanceM: number, units: Units): string {
+  return `${formatDistanceValue(distanceM, units)} ${UNIT_SYSTEMS[units].distanceSymbol}`;
+}
+
+export function formatSpeed(speedKn: number, units: Units): string {
+  return `${formatDistanceValue(speedKn * METERS_PER_NAUTICAL_MILE, units)} ${UNIT_SYSTEMS[units].speedSymbol}`;
+}
+
+export function formatHeading(heading: number): string {
+  return COMPASS_POINTS[Math.round(heading / 45) % COMPASS_POINTS.length] ?? "";
+}

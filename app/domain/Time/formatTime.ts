@@ -1,0 +1,60 @@
+import { format } from "date-fns/format";
+import { parseISO } from "date-fns/parseISO";
+
+import { MINUTE_MS, SECOND_MS } from "../../constants/units";
+import type { CalendarDate } from "../../types/time";
+import type { Voyage } from "../../types/voyage";
+import { getDayNumber, hasVoyageEnded } from "./calendar";
+
+type VoyageDates = Pick<Voyage, "startDate" | "endDate">;
+
+/** Formats `date` with a date-fns `pattern`; by default "9 January 2027". */
+export function formatDate(date: CalendarDate, pattern = "d MMMM yyyy"): string {
+  return format(parseISO(date), pattern);
+}
+
+/** "Day 5 · Saturday 9 January". A date outside the voyage has a year and no day number. */
+export function formatDayHeading(voyage: VoyageDates, date: CalendarDate): string {
+  const dayNumber = getDayNumber(voyage, date);
+  if (dayNumber < 1 || hasVoyageEnded(voyage, date)) return formatDate(date, "EEEE d MMMM yyyy");
+  return `Day ${dayNumber} · ${formatDate(date, "EEEE d MMMM")}`;
+}
+
+/** "5–15 Jan 2027", or "From 5 Jan 2027" without an end date. */
+export function formatDateRange({ startDate, endDate }: VoyageDates): string {
+  const fullPattern = "d MMM yyyy";
+  if (!endDate) return `From ${formatDate(startDate, fullPattern)}`;
+  const endText = formatDate(endDate, fullPattern);
+  if (startDate === endDate) return endText;
+  if (startDate.slice(0, 7) === endDate.slice(0, 7)) return `${formatDate(startDate, "d")}–${endText}`;
+  const isSameYear = startDate.slice(0, 4) === endDate.slice(0, 4);
+  return `${formatDate(startDate, isSameYear ? "d MMM" : fullPattern)} – ${endText}`;
+}
+
+export function formatVoyageProgress(voyage: VoyageDates, today: CalendarDate): string {
+  const dayNumber = getDayNumber(voyage, today);
+  if (dayNumber === 0) return "Starts tomorrow";
+  if (dayNumber < 0) return `Starts in ${1 - dayNumber} days`;
+  if (!voyage.endDate) return `Day ${dayNumber}`;
+  if (hasVoyageEnded(voyage, today)) return `Ended ${formatDate(voyage.endDate, "d MMM yyyy")}`;
+  return `Day ${dayNumber} of ${getDayNumber(voyage, voyage.endDate)}`;
+}
+
+/** "UTC", "UTC−3" or "UTC+5:30". */
+export function formatUtcOffset(offsetMinutes: number): string {
+  if (offsetMinutes === 0) return "UTC";
+  const hours = Math.floor(Math.abs(offsetMinutes) / 60);
+  const minutes = Math.abs(offsetMinutes) % 60;
+  const minutesText = minutes === 0 ? "" : `:${String(minutes).padStart(2, "0")}`;
+  return `UTC${offsetMinutes < 0 ? "−" : "+"}${hours}${minutesText}`;
+}
+
+/** "20 s", "18 min", "2 h" or "1 h 18 min". */
+export function formatDuration(durationMs: number): string {
+  if (durationMs < MINUTE_MS) return `${Math.max(0, Math.floor(durationMs / SECOND_MS))} s`;
+  const totalMinutes = Math.round(durationMs / MINUTE_MS);
+  const hours = Math.floor(totalMinutes / 60);
+  const minutes = totalMinutes % 60;
+  if (hours === 0) return `${minutes} min`;
+  return minutes === 0 ? `${hours} h` : `${hours} h ${minutes} min`;
+}

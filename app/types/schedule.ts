@@ -1,0 +1,25 @@
+import { z } from "zod";
+
+import { syncFieldsSchema } from "./record";
+import { calendarDateSchema, timeOfDaySchema } from "./time";
+
+export const SCHEDULE_ITEM_TYPES = ["landing", "zodiac", "lecture", "meal", "other"] as const;
+export const SCHEDULE_ITEM_STATUSES = ["planned", "done", "cancelled"] as const;
+export const MAX_TITLE_LENGTH = 120;
+export const MAX_SCHEDULE_NOTES_LENGTH = 500;
+
+export const scheduleItemSchema = syncFieldsSchema.extend({
+  voyageId: z.uuid(),
+  date: calendarDateSchema,
+  time: timeOfDaySchema,
+  /** For a landing, the last boat. */
+  endTime: timeOfDaySchema.optional(),
+  title: z.string().min(1).max(MAX_TITLE_LENGTH),
+  type: z.enum(SCHEDULE_ITEM_TYPES),
+  landingSiteId: z.uuid().optional(),
+  notes: z.string().max(MAX_SCHEDULE_NOTES_LENGTH).optional(),
+  status: z.enum(SCHEDULE_ITEM_STATUSES),
+  cancellationReason: z.string().max(MAX_SCHEDULE_NOTES_LENGTH).optional(),
+  sortOrder: z.int(),
+});
+export type ScheduleItem = z.infer<typeof scheduleItemSchema>;

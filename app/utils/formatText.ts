@@ -1,0 +1,34 @@
+const NUMBER_FORMAT = new Intl.NumberFormat("en-GB");
+const ONE_DECIMAL_FORMAT = new Intl.NumberFormat("en-GB", {
+  minimumFractionDigits: 1,
+  maximumFractionDigits: 1,
+});
+
+export function formatNumber(value: number): string {
+  return NUMBER_FORMAT.format(value);
+}
+
+export function formatOneDecimal(value: number): string {
+  return ONE_DECIMAL_FORMAT.format(value);
+}
+
+export function pluralize(count: number, singular: string, plural = `${singular}s`): string {
+  return count === 1 ? singular : plural;
+}
+
+/** "1 sighting" or "2,390 sightings". */
+export function formatCount(count: number, singular: string, plural?: string): string {
+  return `${formatNumber(count)} ${pluralize(count, singular, plural)}`;
+}
+
+/** Joins the non-empty `parts` with middle dots. */
+export function joinParts(...parts: (string | false | null | undefined)[]): string {
+  return parts.filter(Boolean).join(" · ");
+}
+
+export function splitLines(text = ""): string[] {
+  return text
+    .split("\n")
+    .map((line) => line.trim())
+    .filter(Boolean);
+}
