@@ -9,6 +9,7 @@ const ESM_PACKAGES = [
   "@gorhom",
   "supercluster",
   "kdbush",
+  "lineclip",
 ];
 
 const sharedConfig = {
