@@ -9,6 +9,8 @@ export const settingsSchema = z.object({
   backgroundTrackingEnabled: z.boolean(),
   /** The phone's UTC offset for which the user last chose to keep ship time. */
   dismissedOffsetMinutes: z.number().nullable(),
+  /** Whether a PIN was set. The PIN data itself is in secure storage only. */
+  hasGuidePin: z.boolean(),
   biometricEnabled: z.boolean(),
   guideName: z.string(),
 });

@@ -1,0 +1,117 @@
+import { createStore } from "zustand/vanilla";
+
+import { isAcceptableFix } from "../domain/Track/shouldStoreFix";
+import { createPositionSubscription } from "../services/Tracking/positionSubscription";
+import type { DeviceServices, Unsubscribe } from "../types/deviceServices";
+import type { LocationStatus, PositionFix } from "../types/position";
+import { ignoreError } from "../utils/ignoreError";
+import { createTaskQueue } from "../utils/taskQueue";
+import type { SettingsStore } from "./createSettingsStore";
+import type { VoyageStore } from "./createVoyageStore";
+
+interface PositionState {
+  locationStatus: LocationStatus;
+  /** The last acceptable fix since launch, stored or not. */
+  latestFix: PositionFix | null;
+  hasTrackSaveFailed: boolean;
+  isBackgroundUnavailable: boolean;
+}
+
+/** Keeps the position source in step with the tracking settings and the app's lifecycle. */
+export function createPositionStore(services: DeviceServices, settings: SettingsStore, voyages: VoyageStore) {
+  const { positionSource, appLifecycle } = services;
+  const store = createStore<PositionState>(() => ({
+    locationStatus: "undetermined",
+    latestFix: null,
+    hasTrackSaveFailed: false,
+    isBackgroundUnavailable: false,
+  }));
+  const reconcileQueue = createTaskQueue();
+  const subscription = createPositionSubscription(positionSource, {
+    onFix: receiveFix,
+    onRetryDue: reconcileSource,
+  });
+  let consumerCount = 0;
+  /** Null at launch: updates that an earlier process started can still be running. */
+  let isBackgroundActive: boolean | null = null;
+
+  function isTracking(): boolean {
+    return settings.getState().trackingEnabled && voyages.getState().activeVoyage !== null;
+  }
+
+  async function receiveFix(fix: PositionFix): Promise<void> {
+    if (!isAcceptableFix(fix)) return;
+    store.setState({ latestFix: fix });
+    if (!isTracking()) return;
+    try {
+      const isStored = await voyages.getState().activeRecords.track.captureFix(fix);
+      if (isStored) store.setState({ hasTrackSaveFailed: false });
+    } catch {
+      store.setState({ hasTrackSaveFailed: true });
+    }
+  }
+
+  async function reconcileBackgroundUpdates(canStart: boolean): Promise<void> {
+    const isRequired = isTracking() && settings.getState().backgroundTrackingEnabled;
+    if (!isRequired) {
+      if (isBackgroundActive !== false) await positionSource.stopBackgroundUpdates().catch(ignoreError);
+      isBackgroundActive = false;
+      store.setState({ isBackgroundUnavailable: false });
+    } else if (canStart && !isBackgroundActive) {
+      const [start] = await Promise.allSettled([positionSource.startBackgroundUpdates()]);
+      isBackgroundActive = start.status === "fulfilled";
+      store.setState({ isBackgroundUnavailable: !isBackgroundActive });
+    }
+  }
+
+  function reconcileSource(): Promise<void> {
+    return reconcileQueue.enqueue(async () => {
+      const locationStatus = await positionSource.getStatus().catch(() => store.getState().locationStatus);
+      store.setState({ locationStatus });
+      const canWatch = locationStatus === "granted" && appLifecycle.isInForeground();
+      await subscription.setActive(canWatch && (isTracking() || consumerCount > 0));
+      await reconcileBackgroundUpdates(canWatch);
+    });
+  }
+
+  /** Shows the system prompt unless the user has already answered it. */
+  async function requestPermission(): Promise<void> {
+    if (store.getState().locationStatus === "undetermined")
+      await positionSource.requestPermission().catch(ignoreError);
+    await reconcileSource();
+  }
+
+  return {
+    ...store,
+    receiveFix,
+    requestPermission,
+
+    /** Call once, after the settings and the active voyage have loaded. */
+    startMonitoring(): Promise<void> {
+      appLifecycle.subscribe(reconcileSource);
+      settings.subscribe(reconcileSource);
+      voyages.subscribe(reconcileSource);
+      return reconcileSource();
+    },
+
+    /** Keeps `latestFix` current, even with Tracking off, until the returned function is called. */
+    retainWatch(): Unsubscribe {
+      consumerCount++;
+      void reconcileSource();
+      return () => {
+        consumerCount--;
+        void reconcileSource();
+      };
+    },
+
+    async setTracking(trackingEnabled: boolean): Promise<void> {
+      await settings.applySettings({ trackingEnabled });
+      await (trackingEnabled ? requestPermission() : reconcileSource());
+    },
+
+    async setBackgroundTracking(backgroundTrackingEnabled: boolean): Promise<void> {
+      await settings.applySettings({ backgroundTrackingEnabled });
+      await reconcileSource();
+    },
+  };
+}

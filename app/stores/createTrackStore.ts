@@ -1,0 +1,100 @@
+import { createStore } from "zustand/vanilla";
+
+import { shouldStoreFix } from "../domain/Track/shouldStoreFix";
+import { parseStoredArray } from "../services/Storage/parseStoredArray";
+import { getVoyagePath } from "../services/Storage/storagePaths";
+import type { PositionFix, TrackPoint } from "../types/position";
+import { compareStrings, groupByKey, indexById } from "../utils/collections";
+import type { StoreContext } from "./storeContext";
+
+function parsePoints(data: unknown): TrackPoint[] {
+  return parseStoredArray<TrackPoint>(data, { lat: "number", lon: "number", recordedAt: "string" });
+}
+
+function comparePoints(first: TrackPoint, second: TrackPoint): number {
+  return compareStrings(first.recordedAt, second.recordedAt) || compareStrings(first.id, second.id);
+}
+
+function insertPoint(sortedPoints: readonly TrackPoint[], point: TrackPoint): TrackPoint[] {
+  const points = sortedPoints.slice();
+  points.splice(points.findLastIndex((candidate) => comparePoints(candidate, point) < 0) + 1, 0, point);
+  return points;
+}
+
+/** The track of one voyage. `points` is sorted by `recordedAt`; a point is immutable and keeps its identity. */
+export function createTrackStore(context: StoreContext, voyageId: string) {
+  const { services, jsonStorage, writeQueue, getEditContext } = context;
+  const directory = getVoyagePath(voyageId, "track");
+  const store = createStore<{ points: readonly TrackPoint[] }>(() => ({ points: [] }));
+  const pointsByPath = new Map<string, TrackPoint[]>();
+  let lastCapturedPoint: TrackPoint | null = null;
+
+  function getDayPath({ recordedAt }: PositionFix): string {
+    return `${directory}/${recordedAt.slice(0, 10)}.json`;
+  }
+
+  function publishPoints(): void {
+    const paths = [...pointsByPath.keys()].sort();
+    store.setState({ points: paths.flatMap((path) => pointsByPath.get(path) ?? []) });
+  }
+
+  async function writeDay(path: string, points: TrackPoint[]): Promise<void> {
+    await jsonStorage.writeFile(path, points);
+    pointsByPath.set(path, points);
+  }
+
+  return {
+    ...store,
+
+    async loadPoints(): Promise<void> {
+      for (const path of await jsonStorage.listFiles(directory)) {
+        pointsByPath.set(path, (await jsonStorage.readFile(path, parsePoints)) ?? []);
+      }
+      publishPoints();
+      const { deviceId } = getEditContext();
+      lastCapturedPoint =
+        store.getState().points.findLast((point) => point.sourceDeviceId === deviceId) ?? null;
+    },
+
+    /** Stores `fix` if it passes the capture rule, and returns whether it did. */
+    captureFix(fix: PositionFix): Promise<boolean> {
+      return writeQueue.enqueue(async () => {
+        if (!shouldStoreFix(fix, lastCapturedPoint)) return false;
+        const { deviceId } = getEditContext();
+        const path = getDayPath(fix);
+        const dayPoints = pointsByPath.get(path) ?? [];
+        const isRepeat = dayPoints.some(
+          (point) => point.recordedAt === fix.recordedAt && point.lat === fix.lat && point.lon === fix.lon,
+        );
+        if (isRepeat) return false;
+
+        const point = {
+          id: services.cryptoProvider.createUuid(),
+          voyageId,
+          sourceDeviceId: deviceId,
+          ...fix,
+        };
+        await writeDay(path, insertPoint(dayPoints, point));
+        lastCapturedPoint = point;
+        store.setState(({ points }) => ({ points: insertPoint(points, point) }));
+        return true;
+      });
+    },
+
+    /** Adds the validated `points` whose ids are not stored yet. */
+    mergePoints(points: readonly TrackPoint[]): Promise<void> {
+      return writeQueue.enqueue(async () => {
+        try {
+          for (const [path, incomingPoints] of groupByKey(points, getDayPath)) {
+            const dayPoints = pointsByPath.get(path) ?? [];
+            const mergedPoints = [...indexById([...incomingPoints, ...dayPoints]).values()];
+            if (mergedPoints.length > dayPoints.length)
+              await writeDay(path, mergedPoints.sort(comparePoints));
+          }
+        } finally {
+          publishPoints();
+        }
+      });
+    },
+  };
+}

@@ -1,0 +1,49 @@
+import { createSyncFields } from "../domain/Records/syncFields";
+import {
+  getVoyageDirectory,
+  getVoyagePath,
+  TRASH_DIRECTORY,
+  VOYAGES_DIRECTORY,
+} from "../services/Storage/storagePaths";
+import { voyageSchema, type Voyage } from "../types/voyage";
+import { ignoreError } from "../utils/ignoreError";
+import type { StoreContext } from "./storeContext";
+
+const VOYAGE_FILE_NAME = "voyage.json";
+const EPOCH = new Date(0).toISOString();
+
+/** Keeps a voyage's records reachable. Its `updatedAt` is the epoch, so any imported copy replaces it. */
+function buildRecoveredVoyage({ services, getEditContext }: StoreContext, voyageId: string): Voyage {
+  const { now, deviceId } = getEditContext();
+  return {
+    ...createSyncFields(voyageId, { now: EPOCH, deviceId }),
+    name: "Recovered voyage",
+    startDate: now.slice(0, 10),
+    utcOffsets: [{ effectiveAt: now, offsetMinutes: services.clock.getUtcOffsetMinutes() }],
+    linkedVoyageIds: [],
+  };
+}
+
+export async function readVoyages(context: StoreContext): Promise<Voyage[]> {
+  const { services, jsonStorage } = context;
+  const voyages: Voyage[] = [];
+  for (const voyageId of await services.fileStorage.listNames(VOYAGES_DIRECTORY)) {
+    const voyage = await jsonStorage.readFile(getVoyagePath(voyageId, VOYAGE_FILE_NAME), voyageSchema.parse);
+    if (voyage) {
+      voyages.push(voyage);
+    } else if (await jsonStorage.hasCorruptFile(getVoyageDirectory(voyageId))) {
+      voyages.push(buildRecoveredVoyage(context, voyageId));
+    }
+  }
+  return voyages;
+}
+
+export function writeVoyage({ jsonStorage }: StoreContext, voyage: Voyage): Promise<void> {
+  return jsonStorage.writeFile(getVoyagePath(voyage.id, VOYAGE_FILE_NAME), voyage);
+}
+
+/** One rename deletes the voyage, so an interruption never leaves part of it. */
+export async function removeVoyageDirectory({ services }: StoreContext, voyageId: string): Promise<void> {
+  await services.fileStorage.move(getVoyageDirectory(voyageId), TRASH_DIRECTORY);
+  await services.fileStorage.remove(TRASH_DIRECTORY).catch(ignoreError);
+}
