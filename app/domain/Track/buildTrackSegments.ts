@@ -3,9 +3,9 @@ import type { TrackPoint } from "../../types/position";
 import type { UtcOffset } from "../../types/time";
 import type { TrackSegment } from "../../types/track";
 import { calculateDistanceM } from "../Geo/distance";
+import { createMidnightSplitter } from "./createMidnightSplitter";
 import { selectSourcePoints } from "./selectSourcePoints";
 import { MAX_OUTLIER_RUN_LENGTH, skipOutliers } from "./skipOutliers";
-import { splitAtMidnight } from "./splitAtMidnight";
 
 /** A longer interval between two fixes is a gap in the recording. */
 export const MAX_FIX_INTERVAL_MS = 30 * MINUTE_MS;
@@ -38,6 +38,7 @@ export function buildTrackSegments(
     cursor.remainingPoints.concat(selectSourcePoints(points)),
     isLastBatch ? 0 : MAX_OUTLIER_RUN_LENGTH,
   );
+  const splitAtMidnight = createMidnightSplitter(utcOffsets);
   const segments: TrackSegment[] = [];
   let { lastCountedPoint } = cursor;
 
@@ -50,7 +51,7 @@ export function buildTrackSegments(
     const isJitter = distanceM <= Math.max(MIN_MOVEMENT_M, 2 * (start.accuracyM + end.accuracyM));
 
     if (!isBreak && !isJitter) {
-      segments.push(...splitAtMidnight({ start, end, distanceM, isEstimated: isGap }, leg, utcOffsets));
+      segments.push(...splitAtMidnight({ start, end, distanceM, isEstimated: isGap }, leg));
     }
     lastCountedPoint = isJitter ? start : end;
   }
