@@ -3,11 +3,13 @@ import type { Coordinates } from "../../types/position";
 export const EARTH_RADIUS_M = 6_371_008.8;
 
 export function toRadians(degrees: number): number {
+  "worklet";
   return (degrees * Math.PI) / 180;
 }
 
 /** Wraps `lon` into [−180, 180). */
 export function normalizeLongitude(lon: number): number {
+  "worklet";
   return lon - 360 * Math.floor((lon + 180) / 360);
 }
 

@@ -1,0 +1,34 @@
+import landingSites from "../../content/landingSites.json";
+import { layOutSites, overlapsAny } from "./layOutSites";
+
+const VIEWPORT = { lat: -64.8, lon: -63, zoom: 8, width: 390, height: 700 };
+const SITE = { id: "a", name: "Neko Harbour", lat: -64.8, lon: -63, isVisited: false };
+
+it.each([5, 6, 7, 8, 9])("overlaps no two labels at zoom %d", (zoom) => {
+  const sites = landingSites.map((site) => ({ ...site, isVisited: false }));
+
+  const boxes = layOutSites(sites, { ...VIEWPORT, zoom }, 12).flatMap(({ point, label }) =>
+    label ? [{ ...label.box, x: point.x + label.box.x, y: point.y + label.box.y }] : [],
+  );
+
+  expect(boxes.length).toBeGreaterThan(3);
+  expect(boxes.filter((box, index) => overlapsAny(box, boxes.slice(index + 1)))).toEqual([]);
+});
+
+it("draws the visited one of two sites on one spot", () => {
+  const visitedSite = { ...SITE, id: "b", isVisited: true };
+
+  expect(layOutSites([SITE, visitedSite], VIEWPORT, 12).map(({ site }) => site.id)).toEqual(["b"]);
+});
+
+it("moves a label to the left of an obstacle", () => {
+  const [{ label }] = layOutSites([SITE], VIEWPORT, 12, [{ x: 220, y: 330, width: 44, height: 44 }]);
+
+  expect(label.textAnchor).toBe("end");
+});
+
+it("shortens a long name", () => {
+  const [{ label }] = layOutSites([{ ...SITE, name: "x".repeat(80) }], VIEWPORT, 12);
+
+  expect(label.text).toBe(`${"x".repeat(25)}…`);
+});

@@ -1,0 +1,100 @@
+import type { MapSite, Rectangle, ScreenPoint, Size, Viewport } from "../../types/map";
+import { containsPoint, projectPosition } from "./projection";
+
+const MARKER_SIZE = 18;
+/** Distances from a marker's centre to its label. The second clears the ship when it lies at the site. */
+const LABEL_GAPS = [10, 17];
+const MAX_LABEL_LENGTH = 26;
+/** Slightly above Inter's mean advance at label weights, as a fraction of the font size. */
+const CHARACTER_WIDTH_RATIO = 0.58;
+const LINE_HEIGHT_RATIO = 1.5;
+const BASELINE_RATIO = 0.73;
+const OUTLINE_MARGIN = 2;
+
+export interface SiteLabel {
+  text: string;
+  /** Relative to the marker's centre. */
+  box: Rectangle;
+  textAnchor: "start" | "middle" | "end";
+}
+
+export interface SiteLayout {
+  site: MapSite;
+  point: ScreenPoint;
+  label?: SiteLabel;
+}
+
+export function estimateLabelSize(text: string, fontSize: number): Size {
+  return {
+    width: Math.ceil((text.length + 1) * fontSize * CHARACTER_WIDTH_RATIO),
+    height: Math.ceil(fontSize * LINE_HEIGHT_RATIO),
+  };
+}
+
+/** Returns the `x` and `y` of an SVG text element that fills the label's box. */
+export function getTextOrigin({ box, textAnchor }: Omit<SiteLabel, "text">): ScreenPoint {
+  const anchorOffsets = { start: OUTLINE_MARGIN, middle: box.width / 2, end: box.width - OUTLINE_MARGIN };
+  return { x: box.x + anchorOffsets[textAnchor], y: box.y + box.height * BASELINE_RATIO };
+}
+
+export function createSquare(center: ScreenPoint, side: number): Rectangle {
+  return { x: center.x - side / 2, y: center.y - side / 2, width: side, height: side };
+}
+
+export function overlapsAny(box: Rectangle, others: readonly Rectangle[]): boolean {
+  return others.some(
+    ({ x, y, width, height }) =>
+      box.x < x + width && x < box.x + box.width && box.y < y + height && y < box.y + box.height,
+  );
+}
+
+function listLabelCandidates(name: string, fontSize: number): SiteLabel[] {
+  const characters = [...name];
+  const text =
+    characters.length > MAX_LABEL_LENGTH ? `${characters.slice(0, MAX_LABEL_LENGTH - 1).join("")}…` : name;
+  const { width, height } = estimateLabelSize(text, fontSize);
+  return LABEL_GAPS.flatMap((gap): SiteLabel[] => [
+    { text, textAnchor: "start", box: { width, height, x: gap, y: -height / 2 } },
+    { text, textAnchor: "end", box: { width, height, x: -gap - width, y: -height / 2 } },
+    { text, textAnchor: "middle", box: { width, height, x: -width / 2, y: gap } },
+    { text, textAnchor: "middle", box: { width, height, x: -width / 2, y: -gap - height } },
+  ]);
+}
+
+/**
+ * Chooses the sites to draw and a side for each label, visited sites first. Markers do not overlap each other.
+ * A label overlaps no marker, label or obstacle, and is omitted if no side is free.
+ */
+export function layOutSites(
+  sites: readonly MapSite[],
+  viewport: Viewport,
+  fontSize: number,
+  obstacles: readonly Rectangle[] = [],
+): SiteLayout[] {
+  const layouts: SiteLayout[] = [];
+  const occupiedBoxes: Rectangle[] = [];
+  for (const site of [...sites].sort((first, second) => Number(second.isVisited) - Number(first.isVisited))) {
+    const point = projectPosition(viewport, site);
+    const markerBox = createSquare(point, MARKER_SIZE);
+    if (!containsPoint(viewport, point) || overlapsAny(markerBox, occupiedBoxes)) continue;
+    occupiedBoxes.push(markerBox);
+    layouts.push({ site, point });
+  }
+
+  occupiedBoxes.push(...obstacles);
+  return layouts.map(({ site, point }) => {
+    for (const label of listLabelCandidates(site.name, fontSize)) {
+      const box = { ...label.box, x: point.x + label.box.x, y: point.y + label.box.y };
+      const farCorner = { x: box.x + box.width, y: box.y + box.height };
+      if (
+        containsPoint(viewport, box) &&
+        containsPoint(viewport, farCorner) &&
+        !overlapsAny(box, occupiedBoxes)
+      ) {
+        occupiedBoxes.push(box);
+        return { site, point, label };
+      }
+    }
+    return { site, point };
+  });
+}

@@ -1,0 +1,86 @@
+import type { CoastlineLevel } from "../../types/coastline";
+import type { MapColors, MapSite, ScreenPoint, Size } from "../../types/map";
+import type { Units } from "../../types/settings";
+import type { TrackDay } from "../../types/track";
+import { escapeXml } from "../../utils/escapeXml";
+import { buildGraticule } from "./buildGraticule";
+import { buildMapLayers } from "./buildMapLayers";
+import { buildMapScene } from "./buildMapScene";
+import { buildScaleBar } from "./buildScaleBar";
+import { createPadding, fitCamera } from "./camera";
+import { getTextOrigin, layOutSites, type SiteLayout } from "./layOutSites";
+import { PATH_UNITS_PER_PIXEL } from "./svgPath";
+import { getTrackCorners } from "./trackGeometry";
+
+export const MAP_CREDIT = "© OpenStreetMap contributors";
+export const MAP_WARNING = "Not for navigation";
+
+const FONT_SIZE = 11;
+const FOOTER_HEIGHT = 30;
+const FIT_OPTIONS = { padding: createPadding(FOOTER_HEIGHT + 8), minWidthKm: 60 };
+
+export interface RouteSvgOptions extends Size {
+  coastlineLevels: readonly CoastlineLevel[];
+  trackDays: readonly TrackDay[];
+  sites: readonly MapSite[];
+  colors: MapColors;
+  units: Units;
+}
+
+function renderElement(name: string, attributes: object, content = ""): string {
+  const attributeTexts = Object.entries(attributes).map(
+    ([key, value]) => `${key.replace(/[A-Z]/g, "-$&").toLowerCase()}="${value}"`,
+  );
+  return `<${name} ${attributeTexts.join(" ")}>${content}</${name}>`;
+}
+
+function renderLabel(text: string, origin: ScreenPoint, textAnchor: string, colors: MapColors): string {
+  const outline = { stroke: colors.labelOutline, strokeWidth: 3, paintOrder: "stroke" };
+  return renderElement("text", { ...origin, textAnchor, fill: colors.label, ...outline }, escapeXml(text));
+}
+
+function renderSite({ point, label }: SiteLayout, colors: MapColors): string {
+  const marker = renderElement("circle", {
+    r: 5,
+    fill: colors.site,
+    stroke: colors.labelOutline,
+    strokeWidth: 2,
+  });
+  const text = label ? renderLabel(label.text, getTextOrigin(label), label.textAnchor, colors) : "";
+  return renderElement(
+    "g",
+    { transform: `translate(${point.x} ${point.y})`, fontWeight: 600 },
+    marker + text,
+  );
+}
+
+/** Returns a standalone SVG document that fits the track and `sites`, with a scale bar and the map's credit. */
+export function renderRouteSvg(options: RouteSvgOptions): string {
+  const { width, height, coastlineLevels, trackDays, sites, colors, units } = options;
+  const camera = fitCamera([...getTrackCorners(trackDays), ...sites], options, FIT_OPTIONS);
+  const viewport = { ...camera, width, height };
+  const scene = buildMapScene(viewport, coastlineLevels, trackDays);
+  const layers = buildMapLayers(scene, { colors, graticulePath: buildGraticule(viewport).path });
+  // The id becomes a class, because one document can embed several maps.
+  const paths = layers.map(({ id, ...attributes }) => renderElement("path", { class: id, ...attributes }));
+  const footerBox = { x: 0, y: height - FOOTER_HEIGHT, width, height: FOOTER_HEIGHT };
+  const scaleBar = buildScaleBar(camera, units);
+  const credit = renderLabel(
+    `${MAP_WARNING} · ${MAP_CREDIT}`,
+    { x: width - 10, y: height - 10 },
+    "end",
+    colors,
+  );
+
+  return [
+    `<svg xmlns="http://www.w3.org/2000/svg" viewBox="0 0 ${width} ${height}" width="${width}" height="${height}"`,
+    ` font-family="Inter, sans-serif" font-size="${FONT_SIZE}" stroke-linecap="round" stroke-linejoin="round">`,
+    renderElement("rect", { width, height, fill: colors.sea }),
+    renderElement("g", { transform: `scale(${1 / PATH_UNITS_PER_PIXEL})` }, paths.join("")),
+    ...layOutSites(sites, viewport, FONT_SIZE, [footerBox]).map((layout) => renderSite(layout, colors)),
+    renderElement("rect", { x: 10, y: height - 11, width: scaleBar.width, height: 2, fill: colors.label }),
+    renderLabel(scaleBar.label, { x: 10, y: height - 16 }, "start", colors),
+    renderElement("g", { fontSize: 9 }, credit),
+    "</svg>",
+  ].join("");
+}
