@@ -81,6 +81,10 @@ module.exports = defineConfig([
       "import/no-named-as-default-member": "off",
     },
   },
+  {
+    files: ["app/content/*.ts"],
+    rules: { "@typescript-eslint/no-require-imports": ["error", { allow: ["\\.webp$"] }] },
+  },
   { files: ["**/*.js"], languageOptions: { globals: { __dirname: "readonly" } } },
   LAYERS.flatMap((directories, layerIndex) =>
     directories.map((directory) => buildLayerConfig(directory, layerIndex)),

@@ -2,6 +2,7 @@
 import { parseArgs } from "node:util";
 
 import { writeContactSheet } from "./contactSheet";
+import { writeImageIndex } from "./imageIndex";
 import { loadIllustrations } from "./loadIllustrations";
 import { renderIllustration } from "./renderIllustration";
 import type { SpeciesIllustration } from "./types";
@@ -31,6 +32,7 @@ async function main(): Promise<void> {
   if (!values["skip-render"]) {
     for (const illustration of illustrations) await renderIllustration(illustration);
   }
+  if (!values.group) await writeImageIndex(await loadIllustrations());
   if (values.sheet) await writeContactSheet(illustrations, values.sheet);
 }
 

@@ -1,7 +1,9 @@
 import { METERS_PER_NAUTICAL_MILE } from "../../constants/units";
-import type { Coordinates } from "../../types/position";
+import type { LandingSite } from "../../types/landingSite";
+import type { Coordinates, PositionFix } from "../../types/position";
 import type { Units } from "../../types/settings";
-import { formatOneDecimal } from "../../utils/formatText";
+import { formatOneDecimal, joinParts } from "../../utils/formatText";
+import { sortByDistance } from "./distance";
 
 export const UNIT_SYSTEMS = {
   nautical: { metersPerUnit: METERS_PER_NAUTICAL_MILE, distanceSymbol: "nm", speedSymbol: "kn" },
@@ -43,6 +45,24 @@ export function formatSpeed(speedKn: number, units: Units): string {
   return `${formatDistanceValue(speedKn * METERS_PER_NAUTICAL_MILE, units)} ${UNIT_SYSTEMS[units].speedSymbol}`;
 }
 
-export function formatHeading(heading: number): string {
+function formatHeading(heading: number): string {
   return COMPASS_POINTS[Math.round(heading / 45) % COMPASS_POINTS.length] ?? "";
+}
+
+/** "9.6 kn · heading SW", without the parts that the fix lacks. */
+export function formatMotion({ speedKn, heading }: PositionFix, units: Units): string {
+  return joinParts(
+    speedKn !== undefined && formatSpeed(speedKn, units),
+    heading !== undefined && `heading ${formatHeading(heading)}`,
+  );
+}
+
+/** "5.1 nm from Useful Island". */
+export function formatNearestSite(
+  sites: readonly LandingSite[],
+  position: Coordinates,
+  units: Units,
+): string {
+  const [nearest] = sortByDistance(sites, position);
+  return nearest ? `${formatDistance(nearest.distanceM, units)} from ${nearest.item.name}` : "";
 }

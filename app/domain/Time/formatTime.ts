@@ -2,9 +2,10 @@ import { format } from "date-fns/format";
 import { parseISO } from "date-fns/parseISO";
 
 import { MINUTE_MS, SECOND_MS } from "../../constants/units";
-import type { CalendarDate } from "../../types/time";
+import type { CalendarDate, Instant, UtcOffset } from "../../types/time";
 import type { Voyage } from "../../types/voyage";
 import { getDayNumber, hasVoyageEnded } from "./calendar";
+import { toShipDate, toShipTime } from "./shipTime";
 
 type VoyageDates = Pick<Voyage, "startDate" | "endDate">;
 
@@ -57,4 +58,11 @@ export function formatDuration(durationMs: number): string {
   const minutes = totalMinutes % 60;
   if (hours === 0) return `${minutes} min`;
   return minutes === 0 ? `${hours} h` : `${hours} h ${minutes} min`;
+}
+
+/** "13:41" on the day of `now`, otherwise "13:41, 8 Jan". */
+export function formatRecentTime(utcOffsets: readonly UtcOffset[], instant: Instant, now: Instant): string {
+  const date = toShipDate(utcOffsets, instant);
+  const time = toShipTime(utcOffsets, instant);
+  return date === toShipDate(utcOffsets, now) ? time : `${time}, ${formatDate(date, "d MMM")}`;
 }

@@ -1,0 +1,11 @@
+import type { SpeciesGroup } from "../types/species";
+
+export const SPECIES_GROUP_LABELS: Record<SpeciesGroup, { singular: string; plural: string }> = {
+  penguin: { singular: "Penguin", plural: "Penguins" },
+  seabird: { singular: "Seabird", plural: "Seabirds" },
+  seal: { singular: "Seal", plural: "Seals" },
+  whale: { singular: "Whale", plural: "Whales" },
+  fish: { singular: "Fish", plural: "Fish" },
+  invertebrate: { singular: "Invertebrate", plural: "Invertebrates" },
+  other: { singular: "Other", plural: "Other" },
+};

@@ -1,0 +1,45 @@
+import { toSightingFields } from "../domain/Sightings/sightingForm";
+import { removePhotos } from "../services/Photos/photoFiles";
+import type { FileStorage } from "../types/deviceServices";
+import type { Sighting, SightingDraft } from "../types/sighting";
+import { ignoreError } from "../utils/ignoreError";
+import type { Stores } from "./createStores";
+import type { VoyageRecords } from "./createVoyageRecords";
+
+/** The authorship fields of a sighting that is logged now on this device. */
+export function getSightingAuthor({
+  guide,
+  settings,
+}: Stores): Pick<Sighting, "loggedBy" | "guideName" | "origin"> {
+  if (!guide.getState().isUnlocked) return { loggedBy: "traveller", origin: "local" };
+  return { loggedBy: "guide", guideName: settings.getState().guideName || undefined, origin: "local" };
+}
+
+/** Stores `draft` as a sighting, then clears the draft. An edit keeps the sighting's author. */
+export async function commitSightingDraft(stores: Stores, draft: SightingDraft): Promise<void> {
+  const { voyageId, sightings, sightingDraft } = stores.voyages.getState().activeRecords;
+  const baseFields = sightings.getRecord(draft.sightingId) ?? { voyageId, ...getSightingAuthor(stores) };
+  await sightings.saveSighting(draft.sightingId, { ...baseFields, ...toSightingFields(draft) });
+  // A draft that remains reopens as an edit of the saved sighting.
+  await sightingDraft.clearValue().catch(ignoreError);
+}
+
+/** Removes those of `photos` that the stored sighting does not use, so that cancelling an edit loses nothing. */
+export function removeDraftPhotos(
+  fileStorage: FileStorage,
+  records: VoyageRecords,
+  { sightingId, photos }: Pick<SightingDraft, "sightingId" | "photos">,
+): Promise<void> {
+  const savedPhotos = records.sightings.getRecord(sightingId)?.photos ?? [];
+  const unsavedPhotos = photos.filter((photoName) => !savedPhotos.includes(photoName));
+  return removePhotos(fileStorage, records.voyageId, unsavedPhotos);
+}
+
+export async function discardSightingDraft(
+  fileStorage: FileStorage,
+  records: VoyageRecords,
+  draft: SightingDraft,
+): Promise<void> {
+  await records.sightingDraft.clearValue();
+  await removeDraftPhotos(fileStorage, records, draft);
+}
