@@ -1,0 +1,19 @@
+import { SAVE_ERROR_MESSAGE, SAVE_ERROR_TITLE } from "../../constants/messages";
+import { Banner } from "./Banner";
+import { Button } from "./Button";
+
+interface SaveButtonProps {
+  label: string;
+  /** The result of `useAsyncAction` with `failureToast: null`. */
+  action: { runAction(): void; isRunning: boolean; hasFailed: boolean };
+}
+
+/** A form's main button, with the save error above it until the next attempt. */
+export function SaveButton({ label, action }: SaveButtonProps) {
+  return (
+    <>
+      {action.hasFailed && <Banner tone="danger" title={SAVE_ERROR_TITLE} message={SAVE_ERROR_MESSAGE} />}
+      <Button label={label} icon="checkmark-circle" isBusy={action.isRunning} onPress={action.runAction} />
+    </>
+  );
+}

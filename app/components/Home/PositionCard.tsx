@@ -1,0 +1,58 @@
+import { StyleSheet, View } from "react-native";
+
+import { formatCoordinates, formatMotion, formatNearestSite } from "../../domain/Geo/formatGeo";
+import { formatRecentTime } from "../../domain/Time/formatTime";
+import { useAppNavigation } from "../../hooks/Common/useAppNavigation";
+import { useSetting } from "../../hooks/Common/useSetting";
+import { useLandingSites } from "../../hooks/Sites/useLandingSites";
+import { useLastKnownFix, useLocationStatus } from "../../hooks/Tracking/usePosition";
+import { useShipTime } from "../../hooks/Voyage/useShipTime";
+import { joinParts } from "../../utils/formatText";
+import { AppText } from "../Common/AppText";
+import { Card } from "../Common/Card";
+import { Icon } from "../Common/Icon";
+import { Row } from "../Common/Row";
+
+export function PositionCard() {
+  const navigation = useAppNavigation();
+  const fix = useLastKnownFix();
+  const sites = useLandingSites();
+  const units = useSetting("units");
+  const trackingEnabled = useSetting("trackingEnabled");
+  const isTracking = useLocationStatus() === "granted" && trackingEnabled;
+  const { utcOffsets, now } = useShipTime();
+
+  const statusColor = isTracking ? "success" : "textSecondary";
+  const idleText = trackingEnabled ? "Track paused" : "Tracking off";
+  const noFixText = isTracking
+    ? "GPS works best on deck or by a window."
+    : "Start tracking to follow the ship.";
+  const lines = fix ? [formatMotion(fix, units), formatNearestSite(sites, fix, units)] : [noFixText];
+
+  return (
+    <Card onPress={() => navigation.navigate("Map")} style={styles.card}>
+      <View style={styles.text}>
+        <Row gap={5}>
+          <Icon name={isTracking ? "ellipse" : "ellipse-outline"} size={11} color={statusColor} />
+          <AppText variant="chip" color={statusColor} style={styles.text}>
+            {joinParts(
+              isTracking ? "Tracking" : idleText,
+              fix && `last fix ${formatRecentTime(utcOffsets, fix.recordedAt, now)}`,
+            )}
+          </AppText>
+        </Row>
+        <AppText variant="section">{fix ? formatCoordinates(fix) : "No position yet"}</AppText>
+        {lines.filter(Boolean).map((line) => (
+          <AppText key={line} variant="secondary" color="textSecondary">
+            {line}
+          </AppText>
+        ))}
+      </View>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: { flexDirection: "row", alignItems: "center", padding: 12 },
+  text: { flex: 1, gap: 2 },
+});

@@ -1,0 +1,68 @@
+import { StyleSheet, View } from "react-native";
+
+import { SPACING } from "../../constants/layout";
+import { SPECIES_CATALOG } from "../../content/speciesCatalog";
+import { useAppNavigation } from "../../hooks/Common/useAppNavigation";
+import { useGuideAccess } from "../../hooks/Guide/useGuideAccess";
+import { useOwnSightings, useSeenSpeciesIds } from "../../hooks/Sightings/useSightings";
+import { GradientTile } from "../Common/GradientTile";
+import { TileGrid } from "../Common/TileGrid";
+import { formatNumber } from "../../utils/formatText";
+
+export function TilesSection() {
+  const navigation = useAppNavigation();
+  const seenCount = useSeenSpeciesIds().size;
+  const sightingCount = useOwnSightings().length;
+  const isGuide = useGuideAccess().role === "guide";
+
+  return (
+    <View style={styles.section}>
+      <TileGrid>
+        <GradientTile
+          gradient="blue"
+          icon="book"
+          title="Species"
+          subtitle={
+            seenCount > 0
+              ? `${seenCount} of ${SPECIES_CATALOG.length} seen`
+              : `${SPECIES_CATALOG.length} to discover`
+          }
+          onPress={() => navigation.navigate("SpeciesList")}
+        />
+        <GradientTile
+          gradient="raspberry"
+          icon="binoculars"
+          title="My Sightings"
+          subtitle={sightingCount > 0 ? `${formatNumber(sightingCount)} logged` : "None yet"}
+          onPress={() => navigation.navigate("MySightings")}
+        />
+        <GradientTile
+          gradient="teal"
+          icon="map"
+          title="Map"
+          subtitle="Works offline"
+          onPress={() => navigation.navigate("Map")}
+        />
+        <GradientTile
+          gradient="indigo"
+          icon="journal"
+          title="Journey"
+          subtitle="Day by day"
+          onPress={() => navigation.navigate("Journey")}
+        />
+      </TileGrid>
+      <GradientTile
+        layout="wide"
+        gradient="navy"
+        icon={isGuide ? "lock-open" : "lock-closed"}
+        title="Guide"
+        subtitle="Quick Log, schedule, checklists and report"
+        onPress={() => navigation.navigate(isGuide ? "GuideDashboard" : "GuideUnlock")}
+      />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  section: { gap: SPACING.gap },
+});

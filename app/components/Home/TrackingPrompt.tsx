@@ -1,0 +1,57 @@
+import { useStore } from "zustand";
+
+import { useStores } from "../../contexts/AppContext";
+import { hasVoyageEnded } from "../../domain/Time/calendar";
+import { useAsyncAction } from "../../hooks/Common/useAsyncAction";
+import { useSetting } from "../../hooks/Common/useSetting";
+import { useTrackingOffer } from "../../hooks/Tracking/useTrackingOffer";
+import { useShipTime } from "../../hooks/Voyage/useShipTime";
+import type { Voyage } from "../../types/voyage";
+import { Banner } from "../Common/Banner";
+import { Button } from "../Common/Button";
+import { LocationBanner } from "../Tracking/LocationBanner";
+
+interface TrackingPromptProps {
+  voyage: Voyage;
+}
+
+/** Offers to start tracking during the voyage and to stop it afterwards, and reports what interrupts it. */
+export function TrackingPrompt({ voyage }: TrackingPromptProps) {
+  const { position } = useStores();
+  const trackingEnabled = useSetting("trackingEnabled");
+  const isBackgroundUnavailable = useStore(position, (state) => state.isBackgroundUnavailable);
+  const hasEnded = hasVoyageEnded(voyage, useShipTime().today);
+  const offerTracking = useTrackingOffer();
+  const stopTracking = useAsyncAction(() => position.setTracking(false));
+  const stopBackgroundTracking = useAsyncAction(() => position.setBackgroundTracking(false));
+
+  if (!trackingEnabled) {
+    return hasEnded ? null : (
+      <Button label="Follow the ship" icon="navigate" variant="outlined" onPress={offerTracking} />
+    );
+  }
+  if (hasEnded) {
+    return (
+      <Banner
+        icon="flag"
+        title="Your voyage has ended"
+        message="Stop tracking so that the trip home stays off your map."
+      >
+        <Button label="Stop tracking" variant="neutral" onPress={stopTracking.runAction} />
+      </Banner>
+    );
+  }
+  return (
+    <>
+      <LocationBanner />
+      {isBackgroundUnavailable && (
+        <Banner
+          title="Can't track with the screen off"
+          message="It isn't available on this phone. Tracking continues while Iceblink is open."
+        >
+          <Button label="OK" variant="neutral" onPress={stopBackgroundTracking.runAction} />
+        </Banner>
+      )}
+    </>
+  );
+}

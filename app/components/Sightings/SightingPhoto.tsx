@@ -1,0 +1,25 @@
+import { RADII } from "../../constants/layout";
+import { useServices } from "../../contexts/AppContext";
+import { useTheme } from "../../contexts/ThemeContext";
+import { useVoyageRecords } from "../../hooks/Voyage/useVoyageRecords";
+import { getVoyagePath } from "../../services/Storage/storagePaths";
+import { Photo } from "../Gallery/Photo";
+
+interface SightingPhotoProps {
+  /** An element of `Sighting.photos` in the active voyage. */
+  photoName: string;
+  size: number;
+}
+
+export function SightingPhoto({ photoName, size }: SightingPhotoProps) {
+  const { fileStorage } = useServices();
+  const { outline } = useTheme();
+  const uri = fileStorage.getUri(getVoyagePath(useVoyageRecords().voyageId, photoName));
+  return (
+    <Photo
+      isSmall
+      source={{ uri }}
+      style={[outline, { width: size, height: size, borderRadius: RADII.control }]}
+    />
+  );
+}

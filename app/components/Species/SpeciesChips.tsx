@@ -1,0 +1,30 @@
+import { SPECIES_GROUP_LABELS } from "../../constants/speciesGroups";
+import type { Tone } from "../../constants/theme";
+import type { Species } from "../../types/species";
+import { Chip } from "../Common/Chip";
+import { Row } from "../Common/Row";
+
+interface SpeciesChipsProps {
+  species: Species;
+  isSeen: boolean;
+}
+
+const STATUS_TONES: Record<NonNullable<Species["status"]>, Tone> = {
+  "Least Concern": "success",
+  "Near Threatened": "warning",
+  Vulnerable: "warning",
+  Endangered: "danger",
+  "Critically Endangered": "danger",
+  "Data Deficient": "neutral",
+  "Not Evaluated": "neutral",
+};
+
+export function SpeciesChips({ species, isSeen }: SpeciesChipsProps) {
+  return (
+    <Row gap={6} isWrapping>
+      <Chip label={SPECIES_GROUP_LABELS[species.group].singular} />
+      {species.status && <Chip label={species.status} tone={STATUS_TONES[species.status]} />}
+      {isSeen && <Chip label="Seen" icon="checkmark-circle" tone="secondary" />}
+    </Row>
+  );
+}

@@ -1,0 +1,41 @@
+import { useStore } from "zustand";
+
+import { SAVE_ERROR_MESSAGE } from "../../constants/messages";
+import { useServices, useStores } from "../../contexts/AppContext";
+import { useAsyncAction } from "../../hooks/Common/useAsyncAction";
+import { useLocationStatus } from "../../hooks/Tracking/usePosition";
+import type { LocationStatus } from "../../types/position";
+import { Banner } from "../Common/Banner";
+import { Button } from "../Common/Button";
+
+const LOCATION_OFF_TITLE = "Location off – track paused";
+
+const LOCATION_PROBLEMS: Partial<Record<LocationStatus, { title: string; message: string }>> = {
+  denied: { title: LOCATION_OFF_TITLE, message: "Allow Iceblink to use your location." },
+  servicesOff: { title: LOCATION_OFF_TITLE, message: "Switch on your phone's location services." },
+  approximate: {
+    title: "Precise location off – track paused",
+    message: "An approximate position is too rough to draw a track.",
+  },
+};
+
+/** Explains why the track is not being recorded. Renders nothing if there is no problem. */
+export function LocationBanner() {
+  const { appLifecycle } = useServices();
+  const problem = LOCATION_PROBLEMS[useLocationStatus()];
+  const hasTrackSaveFailed = useStore(useStores().position, (state) => state.hasTrackSaveFailed);
+  const openSettings = useAsyncAction(appLifecycle.openSystemSettings, {
+    failureToast: { title: "Couldn't open Settings", message: "Open them from your phone's home screen." },
+  });
+
+  if (problem) {
+    return (
+      <Banner icon="location" {...problem}>
+        <Button label="Open Settings" variant="neutral" onPress={openSettings.runAction} />
+      </Banner>
+    );
+  }
+  return hasTrackSaveFailed ? (
+    <Banner tone="danger" title="The track isn't being saved" message={SAVE_ERROR_MESSAGE} />
+  ) : null;
+}

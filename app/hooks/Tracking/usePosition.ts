@@ -1,0 +1,26 @@
+import { useEffect } from "react";
+import { useStore } from "zustand";
+
+import { useStores } from "../../contexts/AppContext";
+import type { LocationStatus, PositionFix } from "../../types/position";
+import { useVoyageRecords } from "../Voyage/useVoyageRecords";
+
+export function useLocationStatus(): LocationStatus {
+  return useStore(useStores().position, (state) => state.locationStatus);
+}
+
+/** The latest fix since launch, else the last point of the track. It changes about once a second. */
+export function useLastKnownFix(): PositionFix | null {
+  const latestFix = useStore(useStores().position, (state) => state.latestFix);
+  const lastPoint = useStore(useVoyageRecords().track, (state) => state.points.at(-1));
+  return latestFix ?? lastPoint ?? null;
+}
+
+/** Asks for location permission and keeps fixes arriving while the component is mounted, even with Tracking off. */
+export function usePositionWatch(): void {
+  const { position } = useStores();
+  useEffect(() => {
+    void position.requestPermission();
+    return position.retainWatch();
+  }, [position]);
+}

@@ -1,0 +1,46 @@
+import { zodResolver } from "@hookform/resolvers/zod";
+import { useForm } from "react-hook-form";
+
+import { useServices, useStores } from "../../contexts/AppContext";
+import { hasVoyageEnded } from "../../domain/Time/calendar";
+import { toShipDate } from "../../domain/Time/shipTime";
+import {
+  toVoyageFields,
+  toVoyageFormValues,
+  voyageFormSchema,
+  type VoyageFormValues,
+} from "../../domain/Voyage/voyageForm";
+import type { Voyage } from "../../types/voyage";
+import { useAsyncAction } from "../Common/useAsyncAction";
+import { useDiscardGuard } from "../Common/useDiscardGuard";
+import { useTrackingOffer } from "../Tracking/useTrackingOffer";
+
+/** Edits `voyage`, or creates a voyage if it is undefined. */
+export function useVoyageForm(voyage: Voyage | undefined, onSaved: () => void) {
+  const { clock } = useServices();
+  const { voyages } = useStores();
+  const offerTracking = useTrackingOffer();
+  const { control, handleSubmit, formState } = useForm({
+    resolver: zodResolver(voyageFormSchema),
+    defaultValues: toVoyageFormValues(voyage, {
+      effectiveAt: clock.getInstant(),
+      offsetMinutes: clock.getUtcOffsetMinutes(),
+    }),
+  });
+  const { allowLeaving } = useDiscardGuard(formState.isDirty);
+
+  async function saveVoyage(values: VoyageFormValues) {
+    const now = clock.getInstant();
+    const fields = toVoyageFields(values, voyage, now);
+    if (voyage) {
+      await voyages.updateVoyage(voyage.id, fields);
+    } else {
+      await voyages.createVoyage({ ...fields, linkedVoyageIds: [] });
+      if (!hasVoyageEnded(fields, toShipDate(fields.utcOffsets, now))) await offerTracking();
+    }
+    allowLeaving();
+    onSaved();
+  }
+
+  return { control, saveAction: useAsyncAction(() => handleSubmit(saveVoyage)(), { failureToast: null }) };
+}

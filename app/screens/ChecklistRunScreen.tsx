@@ -1,0 +1,5 @@
+import { ScreenHeader } from "../components/Common/ScreenHeader";
+
+export function ChecklistRunScreen() {
+  return <ScreenHeader title="Checklist Run" />;
+}

@@ -1,0 +1,5 @@
+import { ScreenHeader } from "../components/Common/ScreenHeader";
+
+export function GuideDashboardScreen() {
+  return <ScreenHeader title="Guide Dashboard" />;
+}

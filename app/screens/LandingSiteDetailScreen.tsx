@@ -1,0 +1,5 @@
+import { ScreenHeader } from "../components/Common/ScreenHeader";
+
+export function LandingSiteDetailScreen() {
+  return <ScreenHeader title="Landing Site Detail" />;
+}

@@ -1,0 +1,5 @@
+import { ScreenHeader } from "../components/Common/ScreenHeader";
+
+export function LandingSitesScreen() {
+  return <ScreenHeader title="Landing Sites" />;
+}

@@ -1,0 +1,5 @@
+import { ScreenHeader } from "../components/Common/ScreenHeader";
+
+export function QuickLogScreen() {
+  return <ScreenHeader title="Quick Log" />;
+}

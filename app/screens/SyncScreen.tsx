@@ -1,0 +1,5 @@
+import { ScreenHeader } from "../components/Common/ScreenHeader";
+
+export function SyncScreen() {
+  return <ScreenHeader title="Sync" />;
+}

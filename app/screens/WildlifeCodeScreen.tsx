@@ -1,0 +1,5 @@
+import { ScreenHeader } from "../components/Common/ScreenHeader";
+
+export function WildlifeCodeScreen() {
+  return <ScreenHeader title="Wildlife Code" />;
+}
