@@ -41,7 +41,7 @@ export function getTextureGain(color: string): number {
 }
 
 /** Interpolates between two colours of the form #rrggbb. */
-export function mixColors(start: string, end: string, fraction: number): string {
+function mixColors(start: string, end: string, fraction: number): string {
   const channels = CHANNEL_OFFSETS.map((offset) => {
     const value = readChannel(start, offset) * (1 - fraction) + readChannel(end, offset) * fraction;
     return Math.round(value).toString(16).padStart(2, "0");
