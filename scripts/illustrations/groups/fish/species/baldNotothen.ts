@@ -1,0 +1,98 @@
+import type { Fish } from "../template/types";
+
+export const BALD_NOTOTHEN: Fish = {
+  back: "60,446 72,420 114,388 186,362 290,346 420,342 560,354 710,382 850,414 930,424 984,420",
+  belly: "60,446 68,476 116,518 200,548 320,564 450,564 590,548 730,518 850,494 930,486 984,490",
+  colors: ["#7f8484", "#b5b29e", "#e0dac4", "#ebe9df", "#f2f3f2"],
+  gloss: 0.36,
+  blotches: [
+    {
+      outlines: ["80,404 170,352 270,340 250,378 150,388"],
+      fill: "#676c72",
+      opacity: 0.6,
+      blur: 9,
+      roughness: 6,
+    },
+    {
+      outlines: [
+        "400,340 440,340 434,388 406,386",
+        "510,346 550,350 542,400 514,396",
+        "620,360 658,366 650,412 622,408",
+        "730,382 764,388 756,428 732,424",
+        "836,408 868,412 862,444 838,440",
+      ],
+      fill: "#565a5c",
+      opacity: 0.45,
+      blur: 4,
+    },
+  ],
+  spots: [
+    {
+      region: "320,370 600,370 970,430 960,470 600,480 340,440",
+      count: 80,
+      radius: 5,
+      fill: "#4d5052",
+      opacity: 0.55,
+    },
+  ],
+  scales: { rowCount: 22, columnCount: 130, opacity: 0.13 },
+  lateralLines: ["306,392 430,380 600,394 800,424"],
+  head: {
+    eye: { center: "142,422", radius: 22, irisColor: "#d9d2ae" },
+    gape: "61,441 84,452 112,470 138,488",
+    lips: { width: 13, color: "#c9c5b6" },
+    nostril: "98,416",
+    preoperculum: "208,398 230,448 218,500 174,530",
+    operculum: "248,380 290,402 308,438 292,488 254,530 200,548",
+  },
+  dorsalFins: [
+    {
+      span: [308, 384],
+      angles: [-58, -10],
+      lengths: [62, 72, 58, 30],
+      rayCount: 6,
+      color: "#bdbcae",
+      opacity: 0.85,
+    },
+    {
+      span: [416, 900],
+      angles: [-56, -26],
+      lengths: [78, 90, 80, 68, 56, 38],
+      rayCount: 36,
+      color: "#d8d5c4",
+      opacity: 0.85,
+      bands: { color: "#77797a", positions: [0.4, 0.72] },
+    },
+  ],
+  analFin: {
+    span: [530, 894],
+    angles: [50, 24],
+    lengths: [56, 70, 62, 52, 36],
+    rayCount: 32,
+    color: "#e9e7dc",
+    opacity: 0.8,
+  },
+  caudalFin: {
+    angles: [-24, 24],
+    lengths: [148, 150, 146, 150, 148],
+    rayCount: 16,
+    color: "#cfccbb",
+    bands: { color: "#77797a", positions: [0.45, 0.75] },
+  },
+  pectoralFin: {
+    base: "310,452 310,482 298,510",
+    angles: [-18, 32],
+    lengths: [176, 204, 182, 138, 82],
+    rayCount: 23,
+    color: "#e2dcc4",
+    opacity: 0.72,
+  },
+  pelvicFin: {
+    base: "262,544 240,548",
+    angles: [20, 38],
+    lengths: [100, 140, 106],
+    rayCount: 6,
+    color: "#ebe8dc",
+    opacity: 0.85,
+  },
+};

@@ -1,0 +1,75 @@
+import type { Fish } from "../template/types";
+
+export const MARBLED_ROCKCOD: Fish = {
+  back: "60,450 80,426 136,396 210,368 310,344 430,336 570,348 720,378 850,412 940,426 990,422",
+  belly: "60,450 68,478 120,516 210,546 330,564 460,566 600,550 740,520 860,494 940,484 990,488",
+  colors: ["#6b5838", "#8f7446", "#b6955a", "#d8bc7e", "#efe2bb"],
+  gloss: 0.16,
+  mottling: [
+    {
+      region: "70,410 400,300 1020,400 1020,480 520,514 180,480",
+      color: "#33271a",
+      frequency: ".026 .036",
+      coverage: 0.5,
+      opacity: 0.85,
+    },
+    {
+      region: "200,380 500,330 980,430 700,500 300,500",
+      color: "#ecd9a2",
+      frequency: ".06",
+      coverage: 0.14,
+      opacity: 0.45,
+    },
+  ],
+  scales: { rowCount: 20, columnCount: 116, opacity: 0.2 },
+  lateralLines: ["320,392 440,378 600,390 820,426", "720,456 860,456 990,455"],
+  head: {
+    eye: { center: "156,418", radius: 16, irisColor: "#c39a48" },
+    gape: "60,447 92,456 128,474 160,492",
+    lips: { width: 14, color: "#9b8052" },
+    nostril: "112,424",
+    preoperculum: "222,398 246,448 234,498 186,528",
+    operculum: "262,380 306,400 328,434 310,486 268,528 208,546",
+  },
+  dorsalFins: [
+    {
+      span: [314, 396],
+      angles: [-58, -10],
+      lengths: [70, 82, 66, 34],
+      rayCount: 6,
+      color: "#7a623c",
+      bands: { color: "#15100b", positions: [0.45, 0.55, 0.65, 0.75] },
+    },
+    {
+      span: [426, 900],
+      angles: [-56, -26],
+      lengths: [80, 92, 80, 70, 60, 42],
+      rayCount: 34,
+      color: "#907647",
+      bands: { color: "#33271a", positions: [0.35, 0.7] },
+    },
+  ],
+  analFin: {
+    span: [560, 896],
+    angles: [52, 24],
+    lengths: [58, 74, 66, 56, 38],
+    rayCount: 28,
+    color: "#b39862",
+    bands: { color: "#4a3922", positions: [0.6] },
+  },
+  caudalFin: { angles: [-27, 27], lengths: [166, 150, 136, 150, 166], rayCount: 16, color: "#69553a" },
+  pectoralFin: {
+    base: "328,456 328,486 314,514",
+    angles: [-20, 34],
+    lengths: [156, 186, 166, 126, 76],
+    rayCount: 22,
+    color: "#9d7f48",
+  },
+  pelvicFin: {
+    base: "274,540 252,546",
+    angles: [22, 40],
+    lengths: [98, 134, 96],
+    rayCount: 6,
+    color: "#c7ac72",
+  },
+};
