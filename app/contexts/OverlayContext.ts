@@ -20,10 +20,18 @@ export interface ToastContent {
   picture?: ReactNode;
 }
 
+export interface TaskProgress {
+  title: string;
+  percentage: number;
+  onCancel(): void;
+}
+
 export interface Overlays {
   /** Shows a themed dialog and resolves to whether the user confirmed. */
   confirmAction(confirmation: Confirmation): Promise<boolean>;
   showToast(toast: ToastContent): void;
+  /** Null hides the sheet. Screens use `useCancellableTask`. */
+  showTaskProgress(progress: TaskProgress | null): void;
 }
 
 export const OverlayContext = createContext<Overlays | null>(null);

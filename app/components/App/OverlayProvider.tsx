@@ -8,9 +8,11 @@ import {
   OverlayContext,
   type Confirmation,
   type Overlays,
+  type TaskProgress,
   type ToastContent,
 } from "../../contexts/OverlayContext";
 import { ConfirmationModal } from "../Common/ConfirmationModal";
+import { TaskProgressModal } from "../Common/TaskProgressModal";
 import { Toast } from "../Common/Toast";
 
 interface OverlayProviderProps {
@@ -30,6 +32,7 @@ export function OverlayProvider({ children }: OverlayProviderProps) {
   const insets = useSafeAreaInsets();
   const [pending, setPending] = useState<PendingConfirmation | null>(null);
   const [toast, setToast] = useState<ToastContent | null>(null);
+  const [taskProgress, setTaskProgress] = useState<TaskProgress | null>(null);
 
   const overlays = useMemo<Overlays>(
     () => ({
@@ -41,6 +44,7 @@ export function OverlayProvider({ children }: OverlayProviderProps) {
         AccessibilityInfo.announceForAccessibility(`${content.title}. ${content.message ?? ""}`);
         setToast(content);
       },
+      showTaskProgress: setTaskProgress,
     }),
     [],
   );
@@ -61,9 +65,14 @@ export function OverlayProvider({ children }: OverlayProviderProps) {
 
   return (
     <OverlayContext value={overlays}>
-      <View aria-hidden={pending !== null} collapsable={false} style={styles.content}>
+      <View
+        aria-hidden={pending !== null || taskProgress !== null}
+        collapsable={false}
+        style={styles.content}
+      >
         {children}
       </View>
+      {taskProgress && <TaskProgressModal {...taskProgress} />}
       {toast && (
         <View style={[styles.toast, { bottom: insets.bottom + TOAST_BOTTOM_OFFSET }]}>
           <Toast {...toast} />
