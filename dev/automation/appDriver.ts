@@ -79,10 +79,15 @@ async function loadInitialData(page: Page, initialData: InitialData): Promise<vo
 }
 
 /** Opens the dev entry at `url` in a new browser profile of phone size. */
-export async function openApp(browser: Browser, url: string, initialData: InitialData): Promise<AppDriver> {
+export async function openApp(
+  browser: Browser,
+  url: string,
+  initialData: InitialData,
+  deviceScaleFactor = 1,
+): Promise<AppDriver> {
   const page = await browser.newPage({
     viewport: PHONE_VIEWPORT,
-    deviceScaleFactor: 2,
+    deviceScaleFactor,
     locale: "en-GB",
     timezoneId: "America/Argentina/Ushuaia",
     reducedMotion: "reduce",

@@ -1,4 +1,4 @@
-// Usage: npm run screenshots -- [NAME_PREFIX...] [--url DEV_SERVER_URL]
+// Usage: npm run screenshots -- [NAME_PREFIX...] [--url DEV_SERVER_URL] [--scale PIXEL_RATIO]
 import { mkdir, readdir } from "node:fs/promises";
 import path from "node:path";
 import { pathToFileURL } from "node:url";
@@ -20,8 +20,8 @@ const VARIANTS = [
   { viewport: SMALL_VIEWPORT, outdoorMode: true },
   { viewport: PHONE_VIEWPORT, outdoorMode: true },
 ];
-const PIXEL_RATIO = 2;
-const GAP_PX = 24;
+const MAX_ERROR_LENGTH = 300;
+const GAP_PX = 12;
 const LAYOUT_DELAY_MS = 450;
 
 async function loadScenarios(namePrefixes: string[]): Promise<Scenario[]> {
@@ -37,7 +37,7 @@ async function loadScenarios(namePrefixes: string[]): Promise<Scenario[]> {
 }
 
 /** Writes both themes at both sizes side by side. */
-async function captureVariants(page: Page, outputPath: string): Promise<void> {
+async function captureVariants(page: Page, scale: number, outputPath: string): Promise<void> {
   const overlays: OverlayOptions[] = [];
   let left = 0;
   await page.addStyleTag({ content: '[data-testid="dev-controls"] { display: none !important; }' });
@@ -46,9 +46,9 @@ async function captureVariants(page: Page, outputPath: string): Promise<void> {
     await page.evaluate((settings) => iceblink.stores.settings.setState(settings), { outdoorMode });
     await page.waitForTimeout(LAYOUT_DELAY_MS);
     overlays.push({ input: await page.screenshot(), left, top: 0 });
-    left += viewport.width * PIXEL_RATIO + GAP_PX;
+    left += viewport.width * scale + GAP_PX;
   }
-  const size = { width: left - GAP_PX, height: PHONE_VIEWPORT.height * PIXEL_RATIO };
+  const size = { width: left - GAP_PX, height: PHONE_VIEWPORT.height * scale };
   await sharp({ create: { ...size, channels: 3, background: "#8892a0" } })
     .composite(overlays)
     .png({ compressionLevel: 3 })
@@ -56,25 +56,33 @@ async function captureVariants(page: Page, outputPath: string): Promise<void> {
 }
 
 /** A scenario whose steps fail is captured too, because the picture shows where it stopped. */
-async function captureScenario(browser: Browser, url: string, scenario: Scenario): Promise<void> {
-  const app = await openApp(browser, url, scenario.initialData);
+async function captureScenario(
+  browser: Browser,
+  url: string,
+  scale: number,
+  scenario: Scenario,
+): Promise<void> {
+  const app = await openApp(browser, url, scenario.initialData, scale);
   await scenario.runSteps?.(app).catch((error: unknown) => app.errors.push(String(error)));
   const outputPath = path.join(OUTPUT_DIRECTORY, `${scenario.name}.png`);
-  await captureVariants(app.page, outputPath);
+  await captureVariants(app.page, scale, outputPath);
   await app.page.close();
   console.log(outputPath);
-  for (const error of app.errors) console.error(`${scenario.name}: ${error}`);
+  for (const error of app.errors) console.error(`${scenario.name}: ${error.slice(0, MAX_ERROR_LENGTH)}`);
   if (app.errors.length > 0) process.exitCode = 1;
 }
 
 async function main(): Promise<void> {
-  const { values, positionals } = parseArgs({ allowPositionals: true, options: { url: { type: "string" } } });
+  const { values, positionals } = parseArgs({
+    allowPositionals: true,
+    options: { url: { type: "string" }, scale: { type: "string", default: "1" } },
+  });
   const scenarios = await loadScenarios(positionals);
   const { url, server } = values.url ? { url: values.url, server: null } : await serveWebBuild();
   const browser = await launchChromium();
   await mkdir(OUTPUT_DIRECTORY, { recursive: true });
   try {
-    for (const scenario of scenarios) await captureScenario(browser, url, scenario);
+    for (const scenario of scenarios) await captureScenario(browser, url, Number(values.scale), scenario);
   } finally {
     await browser.close();
     server?.close();
