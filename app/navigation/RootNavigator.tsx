@@ -1,4 +1,4 @@
-import { BottomSheetModalProvider } from "@gorhom/bottom-sheet";
+import { PortalProvider } from "@gorhom/portal";
 import { NavigationContainer, type InitialState } from "@react-navigation/native";
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
 import { useState } from "react";
@@ -59,7 +59,7 @@ export function RootNavigator() {
 
   return (
     <NavigationContainer initialState={initialState} documentTitle={{ enabled: false }}>
-      <BottomSheetModalProvider>
+      <PortalProvider>
         <Stack.Navigator
           screenOptions={{ headerShown: false, animation, contentStyle: { backgroundColor: colors.page } }}
         >
@@ -100,7 +100,7 @@ export function RootNavigator() {
             </Stack.Group>
           )}
         </Stack.Navigator>
-      </BottomSheetModalProvider>
+      </PortalProvider>
     </NavigationContainer>
   );
 }

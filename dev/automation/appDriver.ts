@@ -93,8 +93,7 @@ export async function openApp(
     reducedMotion: "reduce",
   });
   const driver = createAppDriver(page);
-  await page.clock.setSystemTime(START_TIME);
-  await page.goto(url, { timeout: LOAD_TIMEOUT_MS });
+  await page.goto(`${url}?now=${START_TIME}`, { timeout: LOAD_TIMEOUT_MS });
   await driver.findControl("Start a voyage").waitFor({ timeout: LOAD_TIMEOUT_MS });
   await loadInitialData(page, initialData);
   return driver;

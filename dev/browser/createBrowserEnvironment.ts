@@ -1,9 +1,10 @@
 import { expoPhotoPicker } from "../../app/device/expoPhotoPicker";
 import { reactNativeAppLifecycle } from "../../app/device/reactNativeAppLifecycle";
 import { systemClock } from "../../app/device/systemClock";
-import type { DeviceServices } from "../../app/types/deviceServices";
+import type { Clock, DeviceServices } from "../../app/types/deviceServices";
 import { createDevEnvironment, type DevEnvironment } from "../devEnvironment";
 import { createFakeServices } from "../fakes/createFakeServices";
+import { createFakeClock } from "../fakes/fakeClock";
 import { BrowserDateTimePicker } from "./BrowserDateTimePicker";
 import { createBrowserFileStorage } from "./browserFileStorage";
 import {
@@ -14,12 +15,20 @@ import {
   localSecureStorage,
 } from "./browserServices";
 
+/** Starts at the page address's `now` parameter, if it has one. */
+function createBrowserClock(): Clock {
+  const clock = createFakeClock(systemClock);
+  const startInstant = new URLSearchParams(location.search).get("now");
+  if (startInstant) clock.setInstant(startInstant);
+  return clock;
+}
+
 export function createBrowserEnvironment(): DevEnvironment {
   const fileStorage = createBrowserFileStorage();
   const fakeServices = createFakeServices(fileStorage);
   const services: DeviceServices = {
     ...fakeServices,
-    clock: systemClock,
+    clock: createBrowserClock(),
     appLifecycle: {
       ...reactNativeAppLifecycle,
       openSystemSettings: fakeServices.appLifecycle.openSystemSettings,

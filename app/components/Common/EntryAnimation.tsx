@@ -1,13 +1,18 @@
 import { useEffect } from "react";
 import type { ViewProps } from "react-native";
-import Animated, { useAnimatedStyle, useSharedValue, withTiming } from "react-native-reanimated";
+import Animated, {
+  useAnimatedStyle,
+  useReducedMotion,
+  useSharedValue,
+  withTiming,
+} from "react-native-reanimated";
 
 const DURATION_MS = 300;
 const RISE_DISTANCE = 12;
 
-/** Fades and raises its children once. Reanimated skips the timing under reduced motion. */
+/** Fades and raises its children once, except under reduced motion. */
 export function EntryAnimation({ style, ...viewProps }: ViewProps) {
-  const progress = useSharedValue(0);
+  const progress = useSharedValue(useReducedMotion() ? 1 : 0);
   const animatedStyle = useAnimatedStyle(() => ({
     opacity: progress.get(),
     transform: [{ translateY: (1 - progress.get()) * RISE_DISTANCE }],

@@ -1,5 +1,6 @@
-import { BottomSheetModal, BottomSheetScrollView, type BottomSheetBackdropProps } from "@gorhom/bottom-sheet";
-import { useCallback, useEffect, useRef, type ReactNode } from "react";
+import BottomSheet, { BottomSheetScrollView } from "@gorhom/bottom-sheet";
+import { Portal } from "@gorhom/portal";
+import { useEffect, type ReactNode } from "react";
 import { Keyboard, Pressable, StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
@@ -35,23 +36,14 @@ export function SheetModal({ title, isFullHeight, hasUnsavedInput, children, onC
   const insets = useSafeAreaInsets();
   const bottomPadding = useBottomPadding();
   const { confirmAction } = useOverlays();
-  const sheetRef = useRef<BottomSheetModal>(null);
 
-  const requestClose = useCallback(async () => {
+  async function requestClose() {
     if (!hasUnsavedInput || (await confirmAction(DISCARD_CONFIRMATION))) onClose();
-  }, [hasUnsavedInput, confirmAction, onClose]);
-
-  const renderBackdrop = useCallback(
-    ({ style }: BottomSheetBackdropProps) => (
-      <Pressable accessible={false} onPress={requestClose} style={[style, styles.backdrop]} />
-    ),
-    [requestClose, styles],
-  );
+  }
 
   useBackButton(requestClose);
   useEffect(() => {
     Keyboard.dismiss();
-    sheetRef.current?.present();
   }, []);
 
   const header = (
@@ -64,33 +56,34 @@ export function SheetModal({ title, isFullHeight, hasUnsavedInput, children, onC
   );
 
   return (
-    <BottomSheetModal
-      ref={sheetRef}
-      accessible={false}
-      stackBehavior="push"
-      topInset={insets.top + SPACING.gap}
-      snapPoints={isFullHeight ? FULL_HEIGHT_SNAP_POINTS : undefined}
-      enableDynamicSizing={!isFullHeight}
-      enableContentPanningGesture={false}
-      enablePanDownToClose={!hasUnsavedInput}
-      backdropComponent={renderBackdrop}
-      backgroundStyle={styles.background}
-      handleIndicatorStyle={styles.handle}
-      // The library also reports the dismissal that follows unmounting, by which time the ref is null.
-      onDismiss={() => sheetRef.current && onClose()}
-    >
-      {isFullHeight ? (
-        <View aria-modal style={styles.fill}>
-          {header}
-          {children}
-        </View>
-      ) : (
-        <BottomSheetScrollView aria-modal keyboardShouldPersistTaps="handled">
-          {header}
-          <View style={[styles.content, bottomPadding]}>{children}</View>
-        </BottomSheetScrollView>
-      )}
-    </BottomSheetModal>
+    <Portal>
+      <View role="dialog" aria-modal onAccessibilityEscape={requestClose} style={styles.backdrop}>
+        <Pressable accessible={false} onPress={requestClose} style={styles.fill} />
+        <BottomSheet
+          accessible={false}
+          topInset={insets.top + SPACING.gap}
+          snapPoints={isFullHeight ? FULL_HEIGHT_SNAP_POINTS : undefined}
+          enableDynamicSizing={!isFullHeight}
+          enableContentPanningGesture={false}
+          enablePanDownToClose={!hasUnsavedInput}
+          backgroundStyle={styles.background}
+          handleIndicatorStyle={styles.handle}
+          onClose={onClose}
+        >
+          {isFullHeight ? (
+            <View style={styles.fill}>
+              {header}
+              {children}
+            </View>
+          ) : (
+            <BottomSheetScrollView keyboardShouldPersistTaps="handled">
+              {header}
+              <View style={[styles.content, bottomPadding]}>{children}</View>
+            </BottomSheetScrollView>
+          )}
+        </BottomSheet>
+      </View>
+    </Portal>
   );
 }
 
