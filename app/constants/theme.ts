@@ -1,5 +1,6 @@
 import type { TextStyle, ViewStyle } from "react-native";
 
+import type { MapColors } from "../types/map";
 import { buildTypography, getFontFamily, type TextVariant } from "./typography";
 
 const BLACK = "#000000";
@@ -29,7 +30,7 @@ const STANDARD_COLORS = {
   backdrop: "rgba(4, 3, 15, 0.5)",
 };
 
-const STANDARD_MAP_COLORS = {
+const STANDARD_MAP_COLORS: MapColors = {
   sea: "#b9daf0",
   coastalHalo: "#d3eaf8",
   land: WHITE,
@@ -37,7 +38,10 @@ const STANDARD_MAP_COLORS = {
   graticule: "#a3c7e0",
   track: STANDARD_COLORS.primary,
   trackCasing: WHITE,
+  shipHalo: "rgba(208, 63, 116, 0.22)",
+  site: STANDARD_COLORS.secondary,
   label: STANDARD_COLORS.dark,
+  minorLabel: "#3f6685",
   labelOutline: WHITE,
 };
 
@@ -50,7 +54,7 @@ export interface Theme {
   isOutdoor: boolean;
   textScale: number;
   colors: Record<ColorName, string>;
-  map: typeof STANDARD_MAP_COLORS;
+  map: MapColors;
   /** Text and tinted background pairs for chips and banners. */
   tones: Record<Tone, { text: string; background: string }>;
   gradients: Record<GradientName, Gradient>;
@@ -59,6 +63,8 @@ export interface Theme {
   italicFontFamily: string;
   /** Separates a card from the page: a shadow, or outdoors a border. */
   elevation: ViewStyle;
+  /** Lifts a pin off the map. */
+  pinShadow?: string;
   /** Outlines a chip or an image outdoors. */
   outline: ViewStyle;
   borderWidth: number;
@@ -90,6 +96,7 @@ export const STANDARD_THEME: Theme = {
   typography: buildTypography(1, false),
   italicFontFamily: getFontFamily("italic"),
   elevation: { boxShadow: "0 2px 8px rgba(4, 3, 15, 0.08)" },
+  pinShadow: "0 1px 5px rgba(4, 3, 15, 0.35)",
   outline: {},
   borderWidth: 1,
 };
@@ -131,7 +138,10 @@ export const OUTDOOR_THEME: Theme = {
     graticule: "#555555",
     track: BLACK,
     trackCasing: WHITE,
+    shipHalo: WHITE,
+    site: BLACK,
     label: BLACK,
+    minorLabel: BLACK,
     labelOutline: WHITE,
   },
   tones: {

@@ -67,7 +67,8 @@ export function RootNavigator() {
           <Stack.Screen name="VoyageSetup" component={VoyageSetupScreen} />
           <Stack.Screen name="Settings" component={SettingsScreen} />
           <Stack.Screen name="About" component={AboutScreen} />
-          <Stack.Screen name="Map" component={MapScreen} />
+          {/* iOS would otherwise take a pan across the map for the back gesture. */}
+          <Stack.Screen name="Map" component={MapScreen} options={{ fullScreenGestureEnabled: false }} />
           <Stack.Screen name="SpeciesList" component={SpeciesListScreen} />
           <Stack.Screen name="SpeciesDetail" component={SpeciesDetailScreen} />
           <Stack.Screen name="Gallery" component={GalleryScreen} />

@@ -1,9 +1,11 @@
 import { createStore } from "zustand/vanilla";
 
+import { createTrackBuilder } from "../domain/Track/createTrackBuilder";
 import { shouldStoreFix } from "../domain/Track/shouldStoreFix";
 import { parseStoredArray } from "../services/Storage/parseStoredArray";
 import { getVoyagePath } from "../services/Storage/storagePaths";
 import type { PositionFix, TrackPoint } from "../types/position";
+import type { UtcOffset } from "../types/time";
 import { compareStrings, groupByKey, indexById } from "../utils/collections";
 import type { StoreContext } from "./storeContext";
 
@@ -27,6 +29,7 @@ export function createTrackStore(context: StoreContext, voyageId: string) {
   const directory = getVoyagePath(voyageId, "track");
   const store = createStore<{ points: readonly TrackPoint[] }>(() => ({ points: [] }));
   const pointsByPath = new Map<string, TrackPoint[]>();
+  const buildTrack = createTrackBuilder();
   let lastCapturedPoint: TrackPoint | null = null;
 
   function getDayPath({ recordedAt }: PositionFix): string {
@@ -45,6 +48,9 @@ export function createTrackStore(context: StoreContext, voyageId: string) {
 
   return {
     ...store,
+
+    /** Segments and distances by day. The result keeps its identity until `points` or `utcOffsets` changes. */
+    getTrack: (utcOffsets: readonly UtcOffset[]) => buildTrack(store.getState().points, utcOffsets),
 
     async loadPoints(): Promise<void> {
       for (const path of await jsonStorage.listFiles(directory)) {

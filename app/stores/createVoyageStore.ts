@@ -1,8 +1,8 @@
 import { createStore } from "zustand/vanilla";
 
 import { advanceSyncFields, createSyncFields } from "../domain/Records/syncFields";
-import type { TrackPoint } from "../types/position";
 import type { RecordContent } from "../types/record";
+import type { Track } from "../types/track";
 import { voyageSchema, type Voyage } from "../types/voyage";
 import { ignoreError } from "../utils/ignoreError";
 import type { SettingsStore } from "./createSettingsStore";
@@ -113,11 +113,12 @@ export function createVoyageStore(context: StoreContext, settings: SettingsStore
     },
 
     /** Reads the track of any voyage without its other records. */
-    async readTrack(voyageId: string): Promise<readonly TrackPoint[]> {
-      if (isActive(voyageId)) return store.getState().activeRecords.track.getState().points;
+    async readTrack(voyageId: string): Promise<Track> {
+      const { utcOffsets } = getVoyage(voyageId);
+      if (isActive(voyageId)) return store.getState().activeRecords.track.getTrack(utcOffsets);
       const track = createTrackStore(context, voyageId);
       await writeQueue.enqueue(track.loadPoints);
-      return track.getState().points;
+      return track.getTrack(utcOffsets);
     },
   };
 }

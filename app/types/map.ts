@@ -46,8 +46,17 @@ export type MapColors = Record<
   | "graticule"
   | "track"
   | "trackCasing"
+  | "shipHalo"
   | "site"
   | "label"
+  | "minorLabel"
   | "labelOutline",
   string
 >;
+
+export interface MapSelection {
+  sightingId?: string;
+  siteId?: string;
+}
+
+export type MapLayerVisibility = Record<"sightings" | "sites", boolean>;

@@ -2,17 +2,24 @@ import { StyleSheet, View } from "react-native";
 
 import { SPACING } from "../../constants/layout";
 import { SPECIES_CATALOG } from "../../content/speciesCatalog";
+import { formatDistance } from "../../domain/Geo/formatGeo";
 import { useAppNavigation } from "../../hooks/Common/useAppNavigation";
+import { useSetting } from "../../hooks/Common/useSetting";
 import { useGuideAccess } from "../../hooks/Guide/useGuideAccess";
+import { useLandings } from "../../hooks/Journey/useLandings";
 import { useOwnSightings, useSeenSpeciesIds } from "../../hooks/Sightings/useSightings";
+import { useTrack } from "../../hooks/Tracking/useTrack";
 import { GradientTile } from "../Common/GradientTile";
 import { TileGrid } from "../Common/TileGrid";
-import { formatNumber } from "../../utils/formatText";
+import { formatCount, formatNumber } from "../../utils/formatText";
 
 export function TilesSection() {
   const navigation = useAppNavigation();
   const seenCount = useSeenSpeciesIds().size;
   const sightingCount = useOwnSightings().length;
+  const { distanceM } = useTrack();
+  const units = useSetting("units");
+  const landingCount = useLandings().length;
   const isGuide = useGuideAccess().role === "guide";
 
   return (
@@ -40,14 +47,14 @@ export function TilesSection() {
           gradient="teal"
           icon="map"
           title="Map"
-          subtitle="Works offline"
+          subtitle={distanceM > 0 ? `${formatDistance(distanceM, units)} sailed` : "Works offline"}
           onPress={() => navigation.navigate("Map")}
         />
         <GradientTile
           gradient="indigo"
           icon="journal"
           title="Journey"
-          subtitle="Day by day"
+          subtitle={landingCount > 0 ? formatCount(landingCount, "landing") : "Day by day"}
           onPress={() => navigation.navigate("Journey")}
         />
       </TileGrid>

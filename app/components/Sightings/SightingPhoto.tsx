@@ -9,9 +9,10 @@ interface SightingPhotoProps {
   /** An element of `Sighting.photos` in the active voyage. */
   photoName: string;
   size: number;
+  isRound?: boolean;
 }
 
-export function SightingPhoto({ photoName, size }: SightingPhotoProps) {
+export function SightingPhoto({ photoName, size, isRound }: SightingPhotoProps) {
   const { fileStorage } = useServices();
   const { outline } = useTheme();
   const uri = fileStorage.getUri(getVoyagePath(useVoyageRecords().voyageId, photoName));
@@ -19,7 +20,7 @@ export function SightingPhoto({ photoName, size }: SightingPhotoProps) {
     <Photo
       isSmall
       source={{ uri }}
-      style={[outline, { width: size, height: size, borderRadius: RADII.control }]}
+      style={[outline, { width: size, height: size, borderRadius: isRound ? RADII.round : RADII.control }]}
     />
   );
 }

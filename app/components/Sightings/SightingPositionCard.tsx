@@ -1,11 +1,15 @@
+import { StyleSheet } from "react-native";
+
 import { formatCoordinates, formatNearestSite } from "../../domain/Geo/formatGeo";
 import { useAppNavigation } from "../../hooks/Common/useAppNavigation";
 import { useSetting } from "../../hooks/Common/useSetting";
 import { useLandingSites } from "../../hooks/Sites/useLandingSites";
+import { useTrack } from "../../hooks/Tracking/useTrack";
 import type { Coordinates } from "../../types/position";
 import type { Sighting } from "../../types/sighting";
 import { Card } from "../Common/Card";
 import { ListRow } from "../Common/ListRow";
+import { MapExcerpt } from "../Map/MapExcerpt";
 
 interface SightingPositionCardProps {
   sighting: Sighting & Coordinates;
@@ -14,9 +18,18 @@ interface SightingPositionCardProps {
 export function SightingPositionCard({ sighting }: SightingPositionCardProps) {
   const navigation = useAppNavigation();
   const units = useSetting("units");
+  const trackDays = useTrack().days;
   const sites = useLandingSites();
   return (
     <Card isFlush>
+      <MapExcerpt
+        label="Map of where it was seen"
+        trackDays={trackDays}
+        markers={[{ kind: "sighting", position: sighting }]}
+        focus={[sighting]}
+        minWidthKm={120}
+        style={styles.map}
+      />
       <ListRow
         icon="location"
         title={formatCoordinates(sighting)}
@@ -26,3 +39,7 @@ export function SightingPositionCard({ sighting }: SightingPositionCardProps) {
     </Card>
   );
 }
+
+const styles = StyleSheet.create({
+  map: { height: 170 },
+});

@@ -3,41 +3,40 @@ import { StyleSheet, View } from "react-native";
 import { SPACING } from "../../constants/layout";
 import { getSightingName } from "../../content/speciesCatalog";
 import { isOwnSighting } from "../../domain/Sightings/selectSightings";
-import { toShipTime } from "../../domain/Time/shipTime";
+import { formatDate } from "../../domain/Time/formatTime";
+import { toShipDate, toShipTime } from "../../domain/Time/shipTime";
 import { useUtcOffsets } from "../../hooks/Voyage/useShipTime";
 import type { Sighting } from "../../types/sighting";
 import { formatCount, formatNumber, joinParts } from "../../utils/formatText";
 import { AppText } from "../Common/AppText";
+import { Icon } from "../Common/Icon";
 import { Touchable } from "../Common/Touchable";
-import { SpeciesThumbnail } from "../Species/SpeciesThumbnail";
-import { SightingPhoto } from "./SightingPhoto";
+import { SightingThumbnail } from "./SightingThumbnail";
 
 interface SightingSummaryProps {
   sighting: Sighting;
+  /** Adds the date and a chevron, for a row outside a list of days. */
+  isStandalone?: boolean;
   onPress(): void;
 }
 
 const PICTURE_SIZE = 60;
 
 /** A sighting as a pressable row: picture, name, count and time. */
-export function SightingSummary({ sighting, onPress }: SightingSummaryProps) {
+export function SightingSummary({ sighting, isStandalone, onPress }: SightingSummaryProps) {
   const utcOffsets = useUtcOffsets();
-  const [photoName] = sighting.photos;
   const name = getSightingName(sighting);
   const marks = joinParts(!sighting.speciesId && "Unknown", !isOwnSighting(sighting) && "Imported");
   const details = joinParts(
     `×\u00a0${formatNumber(sighting.count)}`,
+    isStandalone && formatDate(toShipDate(utcOffsets, sighting.observedAt), "d\u00a0MMM"),
     toShipTime(utcOffsets, sighting.observedAt),
     sighting.photos.length > 1 && formatCount(sighting.photos.length, "photo"),
   );
 
   return (
     <Touchable aria-label={joinParts(name, details, marks)} onPress={onPress} style={styles.row}>
-      {photoName ? (
-        <SightingPhoto photoName={photoName} size={PICTURE_SIZE} />
-      ) : (
-        <SpeciesThumbnail speciesId={sighting.speciesId} size={PICTURE_SIZE} />
-      )}
+      <SightingThumbnail sighting={sighting} size={PICTURE_SIZE} />
       <View style={styles.text}>
         {marks ? (
           <AppText variant="overline" color="primaryText">
@@ -51,6 +50,7 @@ export function SightingSummary({ sighting, onPress }: SightingSummaryProps) {
           {details}
         </AppText>
       </View>
+      {isStandalone && <Icon name="chevron-forward" size={18} color="placeholder" />}
     </Touchable>
   );
 }

@@ -7,6 +7,7 @@ import { formatDateRange } from "../../domain/Time/formatTime";
 import { useAppNavigation } from "../../hooks/Common/useAppNavigation";
 import { useAsyncAction } from "../../hooks/Common/useAsyncAction";
 import { useGuideAccess } from "../../hooks/Guide/useGuideAccess";
+import { useVoyageTrack } from "../../hooks/Tracking/useVoyageTrack";
 import { useActiveVoyage } from "../../hooks/Voyage/useActiveVoyage";
 import type { Voyage } from "../../types/voyage";
 import { joinParts } from "../../utils/formatText";
@@ -14,6 +15,7 @@ import { AppText } from "../Common/AppText";
 import { Card } from "../Common/Card";
 import { ChipButton } from "../Common/ChipButton";
 import { Row } from "../Common/Row";
+import { MapExcerpt } from "../Map/MapExcerpt";
 
 interface VoyageCardProps {
   voyage: Voyage;
@@ -24,6 +26,7 @@ export function VoyageCard({ voyage }: VoyageCardProps) {
   const { voyages } = useStores();
   const { confirmAction } = useOverlays();
   const { checkGuideAccess } = useGuideAccess();
+  const trackDays = useVoyageTrack(voyage.id).days;
   const isActive = useActiveVoyage()?.id === voyage.id;
 
   const openVoyage = useAsyncAction(
@@ -56,6 +59,9 @@ export function VoyageCard({ voyage }: VoyageCardProps) {
 
   return (
     <Card isFlush>
+      {trackDays.length > 0 && (
+        <MapExcerpt label={`Route of ${voyage.name}`} trackDays={trackDays} style={styles.map} />
+      )}
       <View style={styles.body}>
         {isActive && (
           <AppText variant="overline" color="primaryText">
@@ -96,5 +102,6 @@ export function VoyageCard({ voyage }: VoyageCardProps) {
 }
 
 const styles = StyleSheet.create({
+  map: { height: 140 },
   body: { gap: 2, padding: SPACING.card, paddingBottom: 8 },
 });

@@ -6,7 +6,7 @@ import landingSites from "../../content/landingSites.json";
 import { buildTrack } from "../Track/buildTrack";
 import { buildMapScene } from "./buildMapScene";
 import { getZoomRange } from "./camera";
-import { expandViewport } from "./projection";
+import { addOverscan } from "./projection";
 import { PATH_UNITS_PER_PIXEL } from "./svgPath";
 
 const SIZE = { width: 390, height: 730 };
@@ -85,7 +85,7 @@ it("has at most 10,000 vertices at every site and zoom level with a 22,000-point
 
   for (const { lat, lon } of landingSites) {
     for (let zoom = minZoom; zoom <= maxZoom; zoom++) {
-      const viewport = expandViewport({ lat, lon, zoom, ...SIZE }, 80);
+      const viewport = addOverscan({ lat, lon, zoom, ...SIZE });
       vertexCounts.push(buildMapScene(viewport, COASTLINE_LEVELS, days).vertexCount);
     }
   }

@@ -66,6 +66,17 @@ export function getDrawingTransform(drawnViewport: Viewport, camera: Camera) {
   };
 }
 
+/** True once a gesture has moved half the viewport's width or doubled the scale, and should not wait for its end. */
+export function hasLeftDrawing(drawnViewport: Viewport, camera: Camera): boolean {
+  "worklet";
+  const { translateX, translateY } = getDrawingTransform(drawnViewport, camera);
+  return (
+    Math.abs(translateX) > drawnViewport.width / 2 ||
+    Math.abs(translateY) > drawnViewport.width / 2 ||
+    Math.abs(camera.zoom - drawnViewport.zoom) > 1
+  );
+}
+
 export function createPadding(margin: number): Padding {
   return { top: margin, right: margin, bottom: margin, left: margin };
 }
@@ -106,4 +117,10 @@ export function fitCamera(
   };
   // Uneven padding moves the standard parallel, so the first result only estimates it.
   return fitAtParallel(fitAtParallel(center.lat).lat);
+}
+
+/** Rounds the centre to about a pixel, so that a position that barely moves causes no new drawing. */
+export function snapCamera({ lat, lon, zoom }: Camera): Camera {
+  const snapAngle = (degrees: number) => Math.round(degrees * 2 ** zoom) / 2 ** zoom;
+  return { lat: snapAngle(lat), lon: snapAngle(lon), zoom };
 }

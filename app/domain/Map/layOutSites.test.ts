@@ -1,5 +1,6 @@
 import landingSites from "../../content/landingSites.json";
-import { layOutSites, overlapsAny } from "./layOutSites";
+import { moveBox, overlapsAny } from "./boxes";
+import { layOutSites } from "./layOutSites";
 
 const VIEWPORT = { lat: -64.8, lon: -63, zoom: 8, width: 390, height: 700 };
 const SITE = { id: "a", name: "Neko Harbour", lat: -64.8, lon: -63, isVisited: false };
@@ -8,17 +9,15 @@ it.each([5, 6, 7, 8, 9])("overlaps no two labels at zoom %d", (zoom) => {
   const sites = landingSites.map((site) => ({ ...site, isVisited: false }));
 
   const boxes = layOutSites(sites, { ...VIEWPORT, zoom }, 12).flatMap(({ point, label }) =>
-    label ? [{ ...label.box, x: point.x + label.box.x, y: point.y + label.box.y }] : [],
+    label ? [moveBox(label.box, point)] : [],
   );
 
   expect(boxes.length).toBeGreaterThan(3);
   expect(boxes.filter((box, index) => overlapsAny(box, boxes.slice(index + 1)))).toEqual([]);
 });
 
-it("draws the visited one of two sites on one spot", () => {
-  const visitedSite = { ...SITE, id: "b", isVisited: true };
-
-  expect(layOutSites([SITE, visitedSite], VIEWPORT, 12).map(({ site }) => site.id)).toEqual(["b"]);
+it("draws the first of two sites on one spot", () => {
+  expect(layOutSites([SITE, { ...SITE, id: "b" }], VIEWPORT, 12).map(({ site }) => site.id)).toEqual(["a"]);
 });
 
 it("moves a label to the left of an obstacle", () => {

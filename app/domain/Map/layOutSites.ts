@@ -1,7 +1,12 @@
 import type { MapSite, Rectangle, ScreenPoint, Size, Viewport } from "../../types/map";
+import { createSquare, moveBox, overlapsAny } from "./boxes";
 import { containsPoint, projectPosition } from "./projection";
 
+export const LABEL_FONT_SIZE = 11.5;
+
 const MARKER_SIZE = 18;
+/** No other marker may lie in a square of this size around a marker, so no touch target covers another's centre. */
+const MARKER_CLEARANCE = 32;
 /** Distances from a marker's centre to its label. The second clears the ship when it lies at the site. */
 const LABEL_GAPS = [10, 17];
 const MAX_LABEL_LENGTH = 26;
@@ -37,17 +42,6 @@ export function getTextOrigin({ box, textAnchor }: Omit<SiteLabel, "text">): Scr
   return { x: box.x + anchorOffsets[textAnchor], y: box.y + box.height * BASELINE_RATIO };
 }
 
-export function createSquare(center: ScreenPoint, side: number): Rectangle {
-  return { x: center.x - side / 2, y: center.y - side / 2, width: side, height: side };
-}
-
-export function overlapsAny(box: Rectangle, others: readonly Rectangle[]): boolean {
-  return others.some(
-    ({ x, y, width, height }) =>
-      box.x < x + width && x < box.x + box.width && box.y < y + height && y < box.y + box.height,
-  );
-}
-
 function listLabelCandidates(name: string, fontSize: number): SiteLabel[] {
   const characters = [...name];
   const text =
@@ -62,7 +56,7 @@ function listLabelCandidates(name: string, fontSize: number): SiteLabel[] {
 }
 
 /**
- * Chooses the sites to draw and a side for each label, visited sites first. Markers do not overlap each other.
+ * Chooses the sites to draw and a side for each label, in the order of `sites`. Markers do not overlap each other.
  * A label overlaps no marker, label or obstacle, and is omitted if no side is free.
  */
 export function layOutSites(
@@ -73,18 +67,18 @@ export function layOutSites(
 ): SiteLayout[] {
   const layouts: SiteLayout[] = [];
   const occupiedBoxes: Rectangle[] = [];
-  for (const site of [...sites].sort((first, second) => Number(second.isVisited) - Number(first.isVisited))) {
+  for (const site of sites) {
     const point = projectPosition(viewport, site);
-    const markerBox = createSquare(point, MARKER_SIZE);
-    if (!containsPoint(viewport, point) || overlapsAny(markerBox, occupiedBoxes)) continue;
-    occupiedBoxes.push(markerBox);
+    if (!containsPoint(viewport, point) || overlapsAny(createSquare(point, MARKER_CLEARANCE), occupiedBoxes))
+      continue;
+    occupiedBoxes.push(createSquare(point, MARKER_SIZE));
     layouts.push({ site, point });
   }
 
   occupiedBoxes.push(...obstacles);
   return layouts.map(({ site, point }) => {
     for (const label of listLabelCandidates(site.name, fontSize)) {
-      const box = { ...label.box, x: point.x + label.box.x, y: point.y + label.box.y };
+      const box = moveBox(label.box, point);
       const farCorner = { x: box.x + box.width, y: box.y + box.height };
       if (
         containsPoint(viewport, box) &&

@@ -37,9 +37,11 @@ export function getViewportBounds(viewport: Viewport): GeoBounds {
   };
 }
 
-/** Adds `margin` pixels on every side. */
-export function expandViewport(viewport: Viewport, margin: number): Viewport {
-  return { ...viewport, width: viewport.width + 2 * margin, height: viewport.height + 2 * margin };
+/** Pixels drawn beyond each edge of the interactive map. Android allocates a bitmap for the whole drawing. */
+export const OVERSCAN = 80;
+
+export function addOverscan(viewport: Viewport): Viewport {
+  return { ...viewport, width: viewport.width + 2 * OVERSCAN, height: viewport.height + 2 * OVERSCAN };
 }
 
 export function containsPoint({ width, height }: Size, { x, y }: ScreenPoint): boolean {

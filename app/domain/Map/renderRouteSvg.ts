@@ -1,3 +1,4 @@
+import { MAP_NOTICE } from "../../constants/messages";
 import type { CoastlineLevel } from "../../types/coastline";
 import type { MapColors, MapSite, ScreenPoint, Size } from "../../types/map";
 import type { Units } from "../../types/settings";
@@ -8,14 +9,10 @@ import { buildMapLayers } from "./buildMapLayers";
 import { buildMapScene } from "./buildMapScene";
 import { buildScaleBar } from "./buildScaleBar";
 import { createPadding, fitCamera } from "./camera";
-import { getTextOrigin, layOutSites, type SiteLayout } from "./layOutSites";
+import { getTextOrigin, LABEL_FONT_SIZE, layOutSites, type SiteLayout } from "./layOutSites";
 import { PATH_UNITS_PER_PIXEL } from "./svgPath";
 import { getTrackCorners } from "./trackGeometry";
 
-export const MAP_CREDIT = "© OpenStreetMap contributors";
-export const MAP_WARNING = "Not for navigation";
-
-const FONT_SIZE = 11;
 const FOOTER_HEIGHT = 30;
 const FIT_OPTIONS = { padding: createPadding(FOOTER_HEIGHT + 8), minWidthKm: 60 };
 
@@ -65,19 +62,14 @@ export function renderRouteSvg(options: RouteSvgOptions): string {
   const paths = layers.map(({ id, ...attributes }) => renderElement("path", { class: id, ...attributes }));
   const footerBox = { x: 0, y: height - FOOTER_HEIGHT, width, height: FOOTER_HEIGHT };
   const scaleBar = buildScaleBar(camera, units);
-  const credit = renderLabel(
-    `${MAP_WARNING} · ${MAP_CREDIT}`,
-    { x: width - 10, y: height - 10 },
-    "end",
-    colors,
-  );
+  const credit = renderLabel(MAP_NOTICE, { x: width - 10, y: height - 10 }, "end", colors);
 
   return [
     `<svg xmlns="http://www.w3.org/2000/svg" viewBox="0 0 ${width} ${height}" width="${width}" height="${height}"`,
-    ` font-family="Inter, sans-serif" font-size="${FONT_SIZE}" stroke-linecap="round" stroke-linejoin="round">`,
+    ` font-family="Inter, sans-serif" font-size="${LABEL_FONT_SIZE}" stroke-linecap="round" stroke-linejoin="round">`,
     renderElement("rect", { width, height, fill: colors.sea }),
     renderElement("g", { transform: `scale(${1 / PATH_UNITS_PER_PIXEL})` }, paths.join("")),
-    ...layOutSites(sites, viewport, FONT_SIZE, [footerBox]).map((layout) => renderSite(layout, colors)),
+    ...layOutSites(sites, viewport, LABEL_FONT_SIZE, [footerBox]).map((layout) => renderSite(layout, colors)),
     renderElement("rect", { x: 10, y: height - 11, width: scaleBar.width, height: 2, fill: colors.label }),
     renderLabel(scaleBar.label, { x: 10, y: height - 16 }, "start", colors),
     renderElement("g", { fontSize: 9 }, credit),

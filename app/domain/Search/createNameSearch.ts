@@ -16,6 +16,11 @@ function indexName(name: string): IndexedName {
   return { words, joinedWords: words.join("") };
 }
 
+/** Returns the form in which two spellings of a name are equal. */
+export function normalizeName(name: string): string {
+  return indexName(name).joinedWords;
+}
+
 /** Returns 0 for an equal name, 1 for matching word beginnings, 2 for a substring and Infinity for no match. */
 function rankName(name: IndexedName, query: IndexedName): number {
   if (name.joinedWords === query.joinedWords) return 0;

@@ -1,0 +1,103 @@
+import { mkdtempSync, rmSync } from "node:fs";
+import { tmpdir } from "node:os";
+import path from "node:path";
+
+import { METERS_PER_NAUTICAL_MILE } from "../../app/constants/units";
+import { buildJourney } from "../../app/domain/Journey/buildJourney";
+import { toShipDate } from "../../app/domain/Time/shipTime";
+import { createStores } from "../../app/stores/createStores";
+import type { PositionFix } from "../../app/types/position";
+import { compareStrings } from "../../app/utils/collections";
+import { createFakeServices } from "../fakes/createFakeServices";
+import { createNodeFileStorage } from "./nodeFileStorage";
+import type { ReplayOptions } from "./parseReplayOptions";
+import { readCsvRows, type ReportRejection } from "./readCsvRows";
+import { sightingRowSchema, trackRowSchema, type SightingRow } from "./rowSchemas";
+import { toSightingContent } from "./toSightingContent";
+
+async function startDevice(directory: string) {
+  const services = createFakeServices(createNodeFileStorage(directory));
+  const stores = createStores(services);
+  await stores.loadStores();
+  return { services, stores };
+}
+
+async function recordVoyage(
+  directory: string,
+  fixes: PositionFix[],
+  sightingRows: SightingRow[],
+  offsetMinutes: number,
+) {
+  const { services, stores } = await startDevice(directory);
+  const { clock, positionSource, cryptoProvider } = services;
+  const instants = [
+    ...fixes.map((fix) => fix.recordedAt),
+    ...sightingRows.map((row) => row.observedAt),
+  ].sort();
+  const startedAt = instants[0] ?? clock.getInstant();
+  const utcOffsets = [{ effectiveAt: startedAt, offsetMinutes }];
+  const voyage = await stores.voyages.createVoyage({
+    name: "Replay",
+    startDate: toShipDate(utcOffsets, startedAt),
+    endDate: toShipDate(utcOffsets, instants.at(-1) ?? startedAt),
+    utcOffsets,
+    linkedVoyageIds: [],
+  });
+
+  await stores.position.setTracking(true);
+  for (const fix of [...fixes].sort((first, second) => compareStrings(first.recordedAt, second.recordedAt))) {
+    clock.setInstant(fix.recordedAt);
+    await positionSource.emitFix(fix);
+    if (stores.position.getState().hasTrackSaveFailed)
+      throw new Error(`Writing the track to ${directory} failed.`);
+  }
+
+  const { sightings } = stores.voyages.getState().activeRecords;
+  for (const row of sightingRows) {
+    clock.setInstant(row.observedAt);
+    await sightings.saveSighting(cryptoProvider.createUuid(), toSightingContent(row, voyage.id));
+  }
+}
+
+function toNauticalMiles(distanceM: number): number {
+  return Number((distanceM / METERS_PER_NAUTICAL_MILE).toFixed(1));
+}
+
+async function readFigures(directory: string) {
+  const { stores } = await startDevice(directory);
+  const { activeVoyage: voyage, activeRecords } = stores.voyages.getState();
+  if (!voyage?.endDate) throw new Error(`The voyage in ${directory} did not reload.`);
+  const pointCount = activeRecords.track.getState().points.length;
+  const sightings = activeRecords.sightings.getState().records;
+  const track = activeRecords.track.getTrack(voyage.utcOffsets);
+  const journey = buildJourney({ voyage, track, sightings, landings: [], diaryNotes: [] }, voyage.endDate);
+  // Without a record, the voyage's dates are only the fake clock's.
+  const days = pointCount + sightings.length > 0 ? journey.days : [];
+
+  return {
+    pointCount,
+    distanceNm: toNauticalMiles(journey.distanceM),
+    days: days.map(({ date, distanceM }) => ({ date, distanceNm: toNauticalMiles(distanceM) })),
+    speciesTotals: Object.fromEntries(
+      journey.tally.species.map(({ speciesId, count }) => [speciesId, count]),
+    ),
+    unknownAnimalCount: journey.tally.unknownAnimalCount,
+  };
+}
+
+/** Records the CSV files through the app's stores, restarts on the same files, and returns the Journey's figures. */
+export async function replayVoyage(
+  { trackPath, sightingsPath, offsetMinutes }: ReplayOptions,
+  reportRejection: ReportRejection,
+) {
+  const fixes = trackPath === undefined ? [] : readCsvRows(trackPath, trackRowSchema, reportRejection);
+  const sightingRows =
+    sightingsPath === undefined ? [] : readCsvRows(sightingsPath, sightingRowSchema, reportRejection);
+  const directory = mkdtempSync(path.join(tmpdir(), "iceblink-replay-"));
+  try {
+    await recordVoyage(directory, fixes, sightingRows, offsetMinutes);
+    return await readFigures(directory);
+  } finally {
+    rmSync(directory, { recursive: true, force: true });
+  }
+}
