@@ -1,5 +1,10 @@
-import { interpolatePoint, parseLandmarks, parsePoint, type Point } from "../../../drawing/geometry";
-import { drawPart } from "../../../drawing/part";
+import {
+  getDistance,
+  interpolatePoint,
+  parseLandmarks,
+  parsePoint,
+  type Point,
+} from "../../../drawing/geometry";
 import { createRandomGenerator } from "../../../drawing/random";
 import { drawShape, drawStroke } from "../../../drawing/shapes";
 import { createCurve } from "../../../drawing/spline";
@@ -7,13 +12,13 @@ import { repeatElement, transformGroup, type Drawing } from "../../../drawing/sv
 import type { SpeciesIllustration } from "../../../types";
 import { drawLine, getPolarPoint } from "../template/appendages";
 import { buildEllipse, drawGlassPart, drawGranules } from "../template/surfaces";
-import { createTubeSurface, listFractions } from "../template/tube";
+import { buildTubeOutline, createTubeSurface, listFractions } from "../template/tube";
 
-const POSE = "rotate(16 600 450)";
+const POSE = "translate(-10 20) rotate(16 600 450)";
 const BELL_CROWN = "400,730 270,704 160,620 112,480 150,330 260,236 400,206";
 const BELL_MARGIN = "400,206 446,320 460,470 446,620 400,730";
 const BELL_APEX = "170,474";
-const BELL_TISSUE = { tint: "#ffffff", rimColor: "#6189ad", rimWidth: 26 };
+const BELL_TISSUE = { tint: "#f0f6fb", rimColor: "#4f7ba3", rimWidth: 26 };
 const LAPPET_COUNT = 14;
 const STOMACH = {
   outline: "226,472 246,396 306,362 350,400 390,430 390,510 350,546 306,582 246,548",
@@ -29,28 +34,32 @@ const ORAL_ARM_AXES = [
   "340,480 530,490 720,500 900,480 1070,490",
 ];
 const ORAL_ARM_RADII = [20, 40, 42, 34, 22, 4];
-const FRILL_POINT_COUNT = 64;
+const FRILL_COUNT = 170;
+const FRILL_COLORS = ["#d8702a", "#f3a04c", "#ffdcae"];
 
 function drawOralArm(axis: string): Drawing {
   const surface = createTubeSurface({ axis, radii: ORAL_ARM_RADII });
   const getRandom = createRandomGenerator(axis);
-  const buildFrill = (side: number) =>
-    listFractions(FRILL_POINT_COUNT).map((along, index) =>
-      surface(
-        along + getRandom(-0.006, 0.006),
-        side * (index % 2 === 0 ? getRandom(0.55, 0.8) : getRandom(0.9, 1.25)),
-      ),
-    );
-  const pleats = [-0.5, 0.5].map((side) =>
-    drawLine(buildFrill(side), { color: "#ffe0b0", width: 2.6, opacity: 0.8 }),
-  );
-  return drawPart({
-    outline: [...buildFrill(-1), ...buildFrill(1).reverse()],
-    fill: "#f3a04c",
-    shade: 0.24,
-    edgeOpacity: 0.2,
-    markings: [drawStroke({ path: axis, fill: "#cf5a1c", width: 22, opacity: 0.75, blur: 5 }), pleats],
+  const frills = repeatElement(FRILL_COUNT, (progress) => {
+    const along = 1 - progress;
+    const center = surface(along, getRandom(-0.8, 0.8));
+    const radius = 4 + getDistance(surface(along, 0), surface(along, 0.46));
+    const outline = listFractions(11)
+      .slice(1)
+      .map((turn) => getPolarPoint(center, turn * 360, radius * getRandom(0.6, 1.2)));
+    return drawShape({
+      outline,
+      fill: {
+        axis: [getPolarPoint(center, 150, radius), getPolarPoint(center, -30, radius)],
+        colors: FRILL_COLORS,
+      },
+    });
   });
+  return [
+    drawShape({ outline: buildTubeOutline(surface), fill: "#ea9448" }),
+    frills,
+    drawStroke({ path: axis, fill: "#cf5a1c", width: 16, opacity: 0.6, blur: 5 }),
+  ];
 }
 
 function drawTentacle(root: Point): Drawing {
@@ -87,6 +96,9 @@ function drawJellyfish(): Drawing {
     ORAL_ARM_AXES.map(drawOralArm),
     repeatElement(LAPPET_COUNT + 1, (fraction) => drawTentacle(getMarginPoint(fraction))),
     drawGlassPart({ ...BELL_TISSUE, outline }, [
+      ORAL_ARM_AXES.map((path) =>
+        drawStroke({ path, fill: STOMACH.fill, width: 110, opacity: 0.3, blur: 8 }),
+      ),
       drawShape(STOMACH),
       GONAD_CENTERS.map((center) =>
         drawShape({ outline: buildEllipse(center, 34, 22), fill: "#d2571c", opacity: 0.7, blur: 4 }),
@@ -100,4 +112,5 @@ function drawJellyfish(): Drawing {
 export const antarcticJellyfish: SpeciesIllustration = {
   speciesId: "antarctic-jellyfish",
   mainView: { caption: "Adult, swimming", draw: drawJellyfish },
+  thumbnailCrop: { left: 40, top: 70, size: 760 },
 };

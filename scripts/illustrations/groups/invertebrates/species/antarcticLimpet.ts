@@ -15,6 +15,7 @@ import type { SpeciesIllustration } from "../../../types";
 import { drawLine } from "../template/appendages";
 import { listFractions } from "../template/tube";
 
+const EXTERIOR_TRANSFORM = "translate(0 24) scale(1.06 .82)";
 const APEX = "318,112";
 const SHELL_MARGIN = "60,400 110,470 240,520 420,534 600,508 730,452 780,388";
 const SHELL = `${SHELL_MARGIN} 700,296 570,200 430,128 330,100 286,116 210,200 120,310`;
@@ -37,7 +38,7 @@ const CORALLINE_ALGAE = {
 const RIB_COUNT = 30;
 const GROWTH_LINE_COUNT = 26;
 
-const INTERIOR_TRANSFORM = "translate(868 656) rotate(-14)";
+const INTERIOR_TRANSFORM = "translate(864 640) rotate(-14)";
 const INTERIOR = "-280,0 -226,-106 -70,-166 110,-168 240,-106 282,0 240,106 110,168 -70,166 -226,106";
 const INTERIOR_APEX = "-60,0";
 const INTERIOR_FILL = { axis: "-90,-170 70,170", colors: ["#2e1d14", "#6b4526", "#b58a55"] };
@@ -84,6 +85,7 @@ function drawExterior(): Drawing {
     outline: SHELL,
     fill: SHELL_FILL,
     grain: 0.2,
+    shade: 0.32,
     gloss: 0.08,
     markings: [
       applyFilter([ribs, growthLines], SHELL, 0, buildDisplacementPrimitives(".04", 7, 0.9)),
@@ -120,6 +122,9 @@ export const antarcticLimpet: SpeciesIllustration = {
   speciesId: "antarctic-limpet",
   mainView: {
     caption: "Shell, outside and inside",
-    draw: () => [drawExterior(), transformGroup(INTERIOR_TRANSFORM, drawInterior())],
+    draw: () => [
+      transformGroup(EXTERIOR_TRANSFORM, drawExterior()),
+      transformGroup(INTERIOR_TRANSFORM, drawInterior()),
+    ],
   },
 };

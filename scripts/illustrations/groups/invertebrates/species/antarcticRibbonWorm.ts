@@ -1,4 +1,4 @@
-import { drawPart } from "../../../drawing/part";
+import { drawPart, type Part } from "../../../drawing/part";
 import { createRandomGenerator } from "../../../drawing/random";
 import { drawStroke } from "../../../drawing/shapes";
 import { repeatElement, type Drawing } from "../../../drawing/svg";
@@ -14,57 +14,67 @@ import {
 } from "../template/tube";
 
 const BODY: Tube = {
-  axis: "64,300 200,246 380,280 560,400 760,470 940,400 980,250 860,160 710,220 630,400 520,570 340,570 220,640 270,760 460,780 680,690 880,730 1040,730 1140,620",
-  radii: [40, 50, 56, 56, 54, 52, 48, 40, 30, 8],
+  axis: "58,250 190,200 360,250 540,380 750,460 940,410 1010,260 900,140 740,190 640,380 540,520 400,520 260,480 140,570 190,730 400,780 640,670 860,740 1030,740 1140,620",
+  radii: [30, 40, 50, 42, 52, 44, 50, 40, 44, 34, 26, 5],
 };
 /** Overlapping ranges of the body in painting order, so that the front passes over the loop. */
-const REAR_RANGE = [0.3, 1] as const;
-const FRONT_RANGE = [0.02, 0.36] as const;
-const HEAD = "190,204! 130,220 80,250 54,292 70,322 116,320 156,298 210,290!";
-const HEAD_FADE_AXIS = "190,246 140,262";
-const CEPHALIC_SLIT = { path: "58,300 100,290 156,262", fill: "#5e2c25", width: 6, opacity: 0.8 };
+const REAR_RANGE = [0.24, 1] as const;
+const FRONT_RANGE = [0, 0.33] as const;
+const FRONT_FADE_RANGE = [0.3, 0.27];
+const HEAD_LENGTH = 0.028;
 const CROSSING_SHADOW = {
-  path: "580,440 626,470 676,482",
+  path: "560,440 606,470 656,486",
   fill: "#3a1a16",
   width: 50,
-  opacity: 0.5,
+  opacity: 0.6,
   blur: 12,
 };
-const SKIN = { fill: "#cf9a82", gloss: 0.4, shade: 0.46, grain: 0.07, edgeOpacity: 0.25 };
-const WRINKLES_PER_BODY = 210;
+const SKIN = {
+  fill: { axis: "100,150 900,850", colors: ["#dcc09c", "#c99a7c", "#a86c5a"] },
+  gloss: 0.45,
+  shade: 0.42,
+  grain: 0.12,
+  edgeOpacity: 0.25,
+};
+const WRINKLES_PER_BODY = 620;
 
-function drawSkinMarkings(surface: TubeSurface, start: number, end: number): Drawing {
+function createWormSurface(): TubeSurface {
+  const smoothSurface = createTubeSurface(BODY);
+  return (along, across) => {
+    const headTaper = Math.sin((Math.min(1, Math.max(0, along) / HEAD_LENGTH) * Math.PI) / 2) ** 0.7;
+    const corrugation = 1 + 0.07 * Math.sin(along * 230) * Math.sin(along * 19);
+    return smoothSurface(along, across * headTaper * corrugation);
+  };
+}
+
+function buildSection(surface: TubeSurface, [start, end]: readonly [number, number]): Part {
   const getRandom = createRandomGenerator(start);
-  return [
-    drawLine(buildLengthwiseLine(surface, 0, start, end), { color: "#b06f5e", width: 40, opacity: 0.14 }),
-    repeatElement(Math.round(WRINKLES_PER_BODY * (end - start)), () => {
-      const ring = buildRing(surface, getRandom(start, end), 0.003);
-      const firstIndex = Math.floor(getRandom(0, 3));
-      return drawStroke({
-        path: ring.slice(firstIndex, firstIndex + 3),
-        fill: "#7d4438",
-        width: getRandom(1.5, 4),
-        opacity: getRandom(0.1, 0.3),
-      });
-    }),
-  ];
+  const wrinkles = repeatElement(Math.round(WRINKLES_PER_BODY * (end - start)), () => {
+    const ring = buildRing(surface, getRandom(start + HEAD_LENGTH, end), 0.002);
+    const firstIndex = Math.floor(getRandom(0, 3));
+    return drawStroke({
+      path: ring.slice(firstIndex, firstIndex + 3),
+      fill: "#7d4438",
+      width: getRandom(1.5, 4),
+      opacity: getRandom(0.06, 0.24),
+    });
+  });
+  const grooves = [-0.45, 0.4].map((across) =>
+    drawLine(buildLengthwiseLine(surface, across, start, end), { color: "#8a5242", width: 7, opacity: 0.1 }),
+  );
+  return { ...SKIN, outline: buildTubeOutline(surface, start, end), markings: [grooves, wrinkles] };
 }
 
 function drawRibbonWorm(): Drawing {
-  const surface = createTubeSurface(BODY);
-  const buildSection = ([start, end]: readonly [number, number]) => ({
-    ...SKIN,
-    outline: buildTubeOutline(surface, start, end),
-    markings: drawSkinMarkings(surface, start, end),
-  });
+  const surface = createWormSurface();
+  const cephalicSlit = buildLengthwiseLine(surface, 0.62, 0.002, HEAD_LENGTH);
   return [
-    drawPart({ ...buildSection(REAR_RANGE), details: drawStroke(CROSSING_SHADOW) }),
+    drawPart({ ...buildSection(surface, REAR_RANGE), details: drawStroke(CROSSING_SHADOW) }),
     drawPart({
-      ...buildSection(FRONT_RANGE),
-      volume: buildTubeOutline(surface, 0, FRONT_RANGE[1] + 0.04),
-      edgeOpacity: 0,
+      ...buildSection(surface, FRONT_RANGE),
+      fadeAxis: FRONT_FADE_RANGE.map((along) => surface(along, 0)),
+      details: drawStroke({ path: cephalicSlit, fill: "#6e382d", width: 4, opacity: 0.7 }),
     }),
-    drawPart({ ...SKIN, outline: HEAD, fadeAxis: HEAD_FADE_AXIS, details: drawStroke(CEPHALIC_SLIT) }),
   ];
 }
 

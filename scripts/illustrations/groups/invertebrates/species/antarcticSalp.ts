@@ -10,8 +10,8 @@ import { buildTubeOutline, createTubeSurface, type Tube } from "../template/tube
 const TUNIC: GlassPart = {
   outline:
     "110,290! 150,226 260,160 440,120 640,120 820,160 940,214 1010,222! 1016,280! 1100,350! 980,400 900,476 760,506 560,516 360,498 220,444 120,372! 146,332!",
-  tint: "#f4fbff",
-  rimColor: "#4f83a8",
+  tint: "#e9f4fb",
+  rimColor: "#37709b",
   rimWidth: 26,
 };
 const BODY_WALL: Tube = {
@@ -44,7 +44,7 @@ function drawZooid(): Drawing {
   const surface = createTubeSurface(BODY_WALL);
   const wall = buildTubeOutline(surface);
   return drawGlassPart(TUNIC, [
-    drawShape({ outline: wall, fill: "#9cc0dc", opacity: 0.4 }),
+    drawShape({ outline: wall, fill: "#9cc0dc", opacity: 0.55 }),
     drawLine(wall, { color: TUNIC.rimColor, width: 2, opacity: 0.55 }),
     drawSetae(GILL_BAR, {
       color: "#7e93b4",
@@ -62,9 +62,9 @@ function drawZooid(): Drawing {
         surface(belly, 1),
       ];
       return [
-        drawLine(buildBand(0.03), { color: TUNIC.rimColor, width: 12, opacity: 0.14 }),
-        drawLine(buildBand(-0.03), { color: TUNIC.rimColor, width: 20, opacity: 0.55 }),
-        drawLine(buildBand(-0.03), { color: "#fff", width: 14, opacity: 0.8 }),
+        drawStroke({ path: buildBand(0.03), fill: TUNIC.rimColor, width: 16, opacity: 0.18 }),
+        drawStroke({ path: buildBand(-0.03), fill: TUNIC.rimColor, width: 27, opacity: 0.4 }),
+        drawStroke({ path: buildBand(-0.03), fill: "#fff", width: 21, opacity: 0.72 }),
       ];
     }),
     drawShape({ outline: buildEllipse(GUT_CENTER, 76, 68), fill: "#f0b060", opacity: 0.55, blur: 9 }),

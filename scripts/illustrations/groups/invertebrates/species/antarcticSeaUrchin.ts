@@ -1,28 +1,36 @@
 import { getAngleDegrees, getElement, type Point } from "../../../drawing/geometry";
-import { drawPart } from "../../../drawing/part";
+import { drawPart, type Part } from "../../../drawing/part";
 import { createRandomGenerator } from "../../../drawing/random";
-import { drawShape, drawStroke } from "../../../drawing/shapes";
-import type { Drawing } from "../../../drawing/svg";
+import { buildDisplacementPrimitives, drawShape } from "../../../drawing/shapes";
+import { applyFilter, type Drawing } from "../../../drawing/svg";
 import type { SpeciesIllustration } from "../../../types";
 import { getPolarPoint } from "../template/appendages";
 import { buildEllipse, drawGranule } from "../template/surfaces";
 import { listFractions } from "../template/tube";
 
-const SHELL = { center: { x: 600, y: 460 }, radiusX: 350, radiusY: 256 };
+const SHELL = { center: { x: 600, y: 450 }, radiusX: 372, radiusY: 284 };
 /** Angle by which the upper pole leans towards the viewer. */
 const TILT_RADIANS = 0.62;
 const MERIDIAN_COUNT = 60;
 const SPINES_PER_MERIDIAN = 26;
 const SPINE_COLORS = ["#b83a4c", "#9a2f4e", "#cc5a60", "#842a4a"];
-const SEAWEED = {
-  outline:
-    "650,250! 680,190 740,176 770,140 840,150 866,196 924,214 930,270 880,300 850,346 790,322 730,324 704,280",
-  veins: ["654,250 780,244 920,250", "740,246 790,200 830,164", "760,246 810,290 846,330"],
-};
-const SHELL_FRAGMENT = {
-  outline: "366,300! 390,244 450,214 506,226! 486,270! 492,306! 430,322!",
-  ribs: ["484,300 430,270 388,252", "484,296 452,250 432,220", "480,306 420,300 372,290"],
-};
+const DEBRIS: Part[] = [
+  {
+    outline:
+      "620,262! 680,226 730,232 776,190! 790,226 840,244 892,236! 880,274 930,320 950,384! 900,346 850,330 836,372! 800,310 740,282 680,290",
+    fill: "#6d5526",
+    grain: 0.22,
+    gloss: 0.3,
+  },
+  {
+    outline: "376,320! 396,268 450,240 506,248! 480,284! 492,312! 440,316! 420,338!",
+    fill: "#ddd0b6",
+    grain: 0.2,
+  },
+];
+const DEBRIS_EDGE_PRIMITIVES = buildDisplacementPrimitives(".04", 20, 0.5);
+/** Every nth spine is drawn over the debris, which holds it in place. */
+const PROTRUDING_SPINE_INTERVAL = 7;
 
 /** Projects a point of the shell. `depth` is positive on the side that faces the viewer. */
 function projectShellPoint(longitude: number, colatitude: number, scale: number) {
@@ -48,7 +56,7 @@ function buildSpines() {
         tip: projectShellPoint(
           longitude + getRandom(-0.07, 0.07),
           colatitude + getRandom(-0.08, 0.06),
-          getRandom(1.16, 1.4),
+          getRandom(1.12, 1.3),
         ),
         color: getElement(SPINE_COLORS, Math.floor(getRandom(0, SPINE_COLORS.length))),
       };
@@ -76,6 +84,7 @@ function drawSpine({ root, tip, color }: { root: Point; tip: Point; color: strin
 
 function drawSeaUrchin(): Drawing {
   const spines = buildSpines();
+  const nearSpines = spines.filter(({ root }) => root.depth >= 0);
   return [
     spines.filter(({ root }) => root.depth < 0).map(drawSpine),
     drawPart({
@@ -84,22 +93,9 @@ function drawSeaUrchin(): Drawing {
       shade: 0.7,
       grain: 0.1,
     }),
-    spines.filter(({ root }) => root.depth >= 0).map(drawSpine),
-    drawPart({
-      outline: SEAWEED.outline,
-      fill: "#7c6a2c",
-      grain: 0.14,
-      shade: 0.3,
-      gloss: 0.15,
-      markings: SEAWEED.veins.map((path) => drawStroke({ path, fill: "#b5a152", width: 5 })),
-    }),
-    drawPart({
-      outline: SHELL_FRAGMENT.outline,
-      fill: "#e9dfca",
-      grain: 0.08,
-      shade: 0.3,
-      markings: SHELL_FRAGMENT.ribs.map((path) => drawStroke({ path, fill: "#b3a385", width: 5 })),
-    }),
+    nearSpines.map(drawSpine),
+    DEBRIS.map((part) => applyFilter(drawPart(part), part.outline, 0, DEBRIS_EDGE_PRIMITIVES)),
+    nearSpines.filter((_, index) => index % PROTRUDING_SPINE_INTERVAL === 0).map(drawSpine),
   ];
 }
 

@@ -18,13 +18,13 @@ const COLORS = ["#8492b4", "#39435f", "#161a2a"] as const;
 const CUTICLE = { fill: "#2c3450", gloss: 0.16, grain: 0.12, light: 0.18 };
 const BRISTLES = { color: "#3a425c", width: 1.4, count: 14, length: 36, angles: [-58, 58] };
 const TRUNK: Tube = {
-  axis: "360,410 520,378 700,372 880,398 1020,450 1100,510",
+  axis: "360,410 520,378 700,372 880,398 1010,446 1084,504",
   radii: [72, 100, 112, 118, 114, 94, 40],
 };
 const SEGMENT_BOUNDARIES = [0, 0.05, 0.19, 0.33, 0.44, 0.56, 0.68, 0.83, 1];
 const HEAD = "384,366 330,336 262,350 210,404 198,466 232,506 300,510 370,484 398,426";
-const EYE_PATCH = { outline: "252,408 278,392 302,404 296,430 266,434", fill: "#07080e", blur: 2 };
-const OCELLI = ["266,412", "280,403", "292,412", "286,424", "272,425"];
+const EYE_PATCH = { outline: "258,408 280,392 310,390 304,412 274,424", fill: "#07080e", blur: 4 };
+const OCELLI = ["270,410", "279,402", "290,399", "300,398", "283,413", "294,408"];
 const FAR_LIMBS: LimbSet = {
   limbs: [
     "250,380 226,334 198,290 166,254 122,220",
@@ -46,7 +46,6 @@ const NEAR_LIMBS: LimbSet[] = [
     rootWidth: 54,
     tipWidth: 7,
     colors: COLORS,
-    setae: BRISTLES,
   },
   { limbs: ["940,510 880,548 810,552"], rootWidth: 34, tipWidth: 10, colors: COLORS },
 ];
@@ -72,7 +71,7 @@ function drawSpringtail(): Drawing {
       details: drawHairs(buildTubeOutline(surface), 520),
     }),
     drawPart({ ...CUTICLE, outline: HEAD, details: [drawHairs(HEAD, 70), drawShape(EYE_PATCH)] }),
-    OCELLI.map((center) => drawEllipse({ center, radiusX: 4, fill: "#66708c" })),
+    OCELLI.map((center) => drawEllipse({ center, radiusX: 3.2, fill: "#3a425c" })),
     drawLimbSet(ANTENNA),
   ];
 }

@@ -40,8 +40,8 @@ const LIMB_SETS: LimbSet[] = [
     limbs: [
       "720,340 800,262 890,222 970,214 1060,236 1116,272",
       "650,320 706,220 780,156 856,126 944,120 1000,138",
-      "576,310 600,204 640,126 700,80 776,60 826,66",
-      "504,310 496,210 482,140 500,90 556,62 600,58",
+      "576,310 600,204 640,126 700,90 776,72 826,78",
+      "504,310 496,210 482,140 500,98 556,74 600,70",
     ],
     rootWidth: 38,
     tipWidth: 5,
@@ -52,11 +52,8 @@ const LIMB_SETS: LimbSet[] = [
 
 function drawKeel(path: Landmarks): Drawing {
   return [
-    transformGroup(
-      "translate(3 8)",
-      drawStroke({ path, fill: "#3d2512", width: 18, opacity: 0.55, blur: 3 }),
-    ),
-    drawStroke({ path, fill: COLORS[0], width: 13, opacity: 0.65 }),
+    transformGroup("translate(3 8)", drawStroke({ path, fill: "#3d2512", width: 18, opacity: 0.7, blur: 3 })),
+    drawStroke({ path, fill: COLORS[0], width: 13, opacity: 0.55, blur: 2 }),
   ];
 }
 

@@ -5,7 +5,7 @@ import type { SpeciesIllustration } from "../../../types";
 import { drawLimbSet, type LimbSet } from "../template/appendages";
 import { buildEllipse } from "../template/surfaces";
 
-const COLORS = ["#fbd08a", "#e58a38", "#94431a"] as const;
+const COLORS = ["#f3ba72", "#df8438", "#94431a"] as const;
 const LIMB_SETS: LimbSet[] = [
   {
     limbs: ["566,440 520,404 440,392 396,404 366,398", "566,460 520,496 440,508 396,496 366,502"],
@@ -24,7 +24,7 @@ const LIMB_SETS: LimbSet[] = [
       "658,454 664,490 674,518 688,546 770,706 860,828 986,840 1046,820 1086,788",
       "690,454 710,482 732,502 758,520 906,596 1030,664 1112,622 1138,574 1146,528",
     ],
-    rootWidth: 23,
+    rootWidth: 21,
     tipWidth: 3,
     colors: COLORS,
   },
@@ -33,15 +33,15 @@ const LIMB_SETS: LimbSet[] = [
 const PROBOSCIS = "566,438 500,436 440,428 390,432 342,433 328,450 342,467 390,468 440,472 500,464 566,462";
 const TRUNK = "546,450 556,428 600,426 650,425 698,430 714,450 698,470 650,475 600,474 556,472";
 const EYE_TUBERCLE = "576,450";
-const EYES = ["571,444", "571,456", "582,444", "582,456"];
+const EYES = ["571,446", "571,454", "577,443", "577,457"];
 
 function drawSeaSpider(): Drawing {
   return [
     LIMB_SETS.map(drawLimbSet),
-    [PROBOSCIS, TRUNK, buildEllipse(EYE_TUBERCLE, 13)].map((outline) =>
+    [PROBOSCIS, TRUNK, buildEllipse(EYE_TUBERCLE, 10)].map((outline) =>
       drawPart({ outline, fill: "#df7a30", gloss: 0.35, grain: 0.08, shade: 0.4 }),
     ),
-    EYES.map((center) => drawEllipse({ center, radiusX: 2.6, fill: "#2a130a" })),
+    EYES.map((center) => drawEllipse({ center, radiusX: 2, fill: "#5a2a12" })),
   ];
 }
 

@@ -44,10 +44,10 @@ const SWIMMERET_COUNT = 5;
 const THORACIC_LEG = "0,-10 6,44 -22,112 -74,150 -120,156";
 const SWIMMERET = "0,-14 -4,48 28,116";
 const GILL = "0,-4 12,16 10,42";
-const ANTENNA_STALKS = ["20,-12 -50,-26 -88,-38 -116,-48", "20,28 -44,46 -100,52"];
+const ANTENNA_STALKS = ["20,-6 -50,-14 -88,-20 -116,-28", "20,28 -44,46 -100,52"];
 const FLAGELLA = [
-  "-112,-46 -170,-84 -224,-150",
-  "-112,-46 -176,-58 -236,-84",
+  "-112,-27 -170,-64 -224,-136",
+  "-112,-27 -176,-38 -236,-64",
   "-96,52 -160,70 -210,124 -232,210",
   "-96,52 -170,52 -238,78",
 ];
@@ -66,7 +66,7 @@ function drawLimbs(surface: TubeSurface, { colors, limbScale }: Krill): Drawing 
     rootWidth: 14,
     tipWidth: 4,
     colors,
-    setae: { ...bristle, count: 44, length: 40, angles: [62] },
+    setae: { ...bristle, count: 32, length: 40, angles: [62] },
   });
   const swimmeret = drawLimb(SWIMMERET, {
     rootWidth: 24,
@@ -147,25 +147,25 @@ function drawKrill(krill: Krill): Drawing {
 }
 
 const ANTARCTIC_KRILL: Krill = {
-  body: { axis: "290,392 420,356 570,338 720,352 860,408 1020,528", radii: [38, 64, 70, 68, 60, 48, 34, 20] },
+  body: { axis: "290,404 420,380 570,366 720,378 860,432 1020,548", radii: [50, 62, 66, 66, 60, 48, 34, 20] },
   colors: ["#fdeadb", "#f3c3a4", "#c2593a"],
   pigmentCount: 330,
   pigmentOpacity: 0.62,
-  gutColor: "#5f7a28",
+  gutColor: "#66742f",
   eyeRadius: 27,
-  rostrum: "50,-56! 0,-40 -34,-28! 30,-16!",
+  rostrum: "40,-56! -6,-44 -50,-28! 30,-10!",
   tailAngle: 40,
   limbScale: 1.08,
 };
 
 const CRYSTAL_KRILL: Krill = {
-  body: { axis: "290,356 420,366 570,388 720,426 860,466 990,482", radii: [30, 48, 52, 50, 44, 35, 25, 15] },
-  colors: ["#ffffff", "#f1e9e4", "#a8766c"],
+  body: { axis: "290,386 420,396 570,418 720,456 860,496 986,512", radii: [42, 49, 52, 50, 44, 35, 25, 15] },
+  colors: ["#ffffff", "#efe2da", "#96625a"],
   pigmentCount: 56,
   pigmentOpacity: 0.14,
   gutColor: "#a08c3a",
   eyeRadius: 33,
-  rostrum: "60,-38! -10,-36 -104,-62! -20,-22 30,-14!",
+  rostrum: "50,-34! -10,-40 -112,-66! -30,-24 30,-4!",
   tailAngle: 4,
   limbScale: 0.88,
 };

@@ -1,16 +1,16 @@
 import { drawPart } from "../../../drawing/part";
-import { drawShape, drawStroke } from "../../../drawing/shapes";
-import { repeatElement, type Drawing } from "../../../drawing/svg";
+import { buildDisplacementPrimitives, drawShape, drawStroke } from "../../../drawing/shapes";
+import { applyFilter, repeatElement, type Drawing } from "../../../drawing/svg";
 import type { SpeciesIllustration } from "../../../types";
 import { addMirrorImage, drawLimbSet, drawLine, drawSetae, type LimbSet } from "../template/appendages";
 import { buildEllipse, drawCompoundEye } from "../template/surfaces";
-import { buildRing, createTubeSurface, drawSegments, type Tube } from "../template/tube";
+import { buildRing, buildTubeOutline, createTubeSurface, drawSegments, type Tube } from "../template/tube";
 
 const COLORS = ["#f7a070", "#d9452a", "#842016"] as const;
-const SHELL = { fill: "#d5432a", gloss: 0.3, grain: 0.08, shade: 0.42 };
+const SHELL = { fill: "#d5432a", gloss: 0.3, grain: 0.16, shade: 0.42 };
 const SPINES = { color: "#9c2a1a", width: 3, count: 24, length: 30, angles: [-42, 42] };
 const CARAPACE =
-  "606,450 612,390 640,358 720,336 820,330 892,350 912,400 914,450 912,500 892,550 820,570 720,564 640,542 612,510";
+  "600,450 612,410 622,384! 680,356 750,334 830,330 892,356 908,404 904,450 908,496 892,544 830,570 750,566 680,544 622,516! 612,490";
 const CARAPACE_RIDGES: Tube = { axis: "630,450 900,450", radii: [100, 120, 120] };
 const CERVICAL_GROOVE = {
   path: "690,338 730,390 764,420 768,450 764,480 730,510 690,562",
@@ -19,7 +19,7 @@ const CERVICAL_GROOVE = {
   opacity: 0.7,
   blur: 1.5,
 };
-const ABDOMEN: Tube = { axis: "900,450 1110,450", radii: [100, 112, 106, 92, 60] };
+const ABDOMEN: Tube = { axis: "884,450 1060,450", radii: [104, 112, 108, 96, 66] };
 const ABDOMEN_BOUNDARIES = [0, 0.26, 0.5, 0.72, 0.88, 1];
 
 // Paired structures of the animal's right side.
@@ -41,7 +41,7 @@ const LIMB_SETS: LimbSet[] = [
     rootWidth: 42,
     tipWidth: 36,
     colors: COLORS,
-    setae: { ...SPINES, count: 13, length: 40 },
+    setae: { ...SPINES, count: 20, length: 46 },
   },
   { limbs: ["226,266 140,266 62,306", "226,288 150,312 66,320"], rootWidth: 24, tipWidth: 5, colors: COLORS },
   {
@@ -49,21 +49,22 @@ const LIMB_SETS: LimbSet[] = [
     rootWidth: 40,
     tipWidth: 46,
     colors: COLORS,
-    setae: { ...SPINES, count: 7, length: 40 },
+    setae: { ...SPINES, count: 8, length: 46 },
   },
   { limbs: ["630,384 590,366 556,360", "620,420 572,408"], rootWidth: 20, tipWidth: 10, colors: COLORS },
 ];
 const ANTENNA = "558,360 460,346 340,366 200,414";
 const EYE_CENTER = "564,404";
 const FRONTAL_SPINES = ["630,438! 480,450! 630,456!", "630,418! 540,430! 630,438!"];
-const LATERAL_MARGIN = "850,340 740,340 660,358 622,388";
+const LATERAL_MARGIN = "850,338 750,338 680,360 628,386";
 
 function drawRidges(tube: Tube, count: number): Drawing {
   const surface = createTubeSurface(tube);
-  return repeatElement(count, (along) => [
+  const ridges = repeatElement(count, (along) => [
     drawStroke({ path: buildRing(surface, along, 0.04), fill: COLORS[2], width: 3, opacity: 0.5 }),
     drawStroke({ path: buildRing(surface, along + 0.014, 0.04), fill: COLORS[0], width: 3, opacity: 0.6 }),
   ]);
+  return applyFilter(ridges, buildTubeOutline(surface), 0, buildDisplacementPrimitives(".04", 14, 0.5));
 }
 
 function drawLobsterKrill(): Drawing {

@@ -1,5 +1,4 @@
 import { parsePoint, type Point } from "../../../drawing/geometry";
-import { drawPart } from "../../../drawing/part";
 import { drawShape, drawStroke } from "../../../drawing/shapes";
 import { createCurve } from "../../../drawing/spline";
 import { repeatElement, transformGroup, type Drawing } from "../../../drawing/svg";
@@ -29,15 +28,15 @@ function drawWing(wing: Wing): Drawing {
   return drawGlassPart(wing, fibres);
 }
 
-const ANGEL_TISSUE = { tint: "#fbf6f8", rimColor: "#6684ad", rimWidth: 18 };
+const ANGEL_TISSUE = { tint: "#fbf6f8", rimColor: "#56759f", rimWidth: 18 };
 const ANGEL = {
-  transform: "rotate(24 600 450) translate(10 0)",
+  transform: "translate(10 36) rotate(24 600 450)",
   body: "250,392 330,366 440,342 570,346 720,382 880,420 1020,440 1120,450! 1020,462 880,484 720,520 570,554 440,558 330,534 250,508",
   head: "112,450 124,396 176,368 240,376 282,410 288,450 282,490 240,524 176,532 124,504",
-  tentacle: "130,414! 96,384 74,346! 118,362 160,386!",
+  tentacle: "134,414! 108,392 94,362 124,368 160,390!",
   wing: {
     ...ANGEL_TISSUE,
-    outline: "310,400! 310,320 346,226 420,150 486,128 520,170 514,250 470,330 420,390!",
+    outline: "290,410! 300,320 346,230 420,166 490,150 516,190 516,260 490,330 450,390!",
     root: "356,420",
     margin: "306,300 380,160 490,110 530,230 470,340",
   },
@@ -60,8 +59,8 @@ function drawSeaAngel(): Drawing {
     ]),
     drawGlassPart({ ...ANGEL_TISSUE, outline: ANGEL.body }, [
       ANGEL.glows.map(drawStroke),
-      drawPart({ outline: ANGEL.viscera, fill: ANGEL.visceraFill, shade: 0.25, grain: 0.1, edgeOpacity: 0 }),
-      drawGranules({ region: ANGEL.body, count: 170, radius: 2.4, color: "#fff", shadowColor: "#8fa5c4" }),
+      drawShape({ outline: ANGEL.viscera, fill: ANGEL.visceraFill, blur: 5 }),
+      drawGranules({ region: ANGEL.body, count: 120, radius: 1.7, color: "#fff", shadowColor: "#8fa5c4" }),
       addMirrorImage(drawShape({ outline: ANGEL.footLobe, fill: "#f4a672", opacity: 0.8 })),
     ]),
     drawGlassPart(
@@ -90,7 +89,7 @@ const BUTTERFLY_WINGS: Wing[] = [
     margin: "490,280 280,120 70,130 110,310 370,450",
   },
 ];
-const BUTTERFLY_FOOT = "462,440 500,392 548,404 596,384 636,430 610,500 540,530 480,504";
+const BUTTERFLY_FOOT = "440,470 480,396 546,414 606,380 640,430 600,480 550,530 470,540";
 const SHELL_SPIRAL = {
   center: { x: 660, y: 620 },
   apertureDegrees: 222,
@@ -144,7 +143,7 @@ function drawSeaButterfly(): Drawing {
       drawStroke({ path: buildSpiralLine(0.03, 0.8, -0.1), fill: "#fff", width: 20, opacity: 0.3, blur: 6 }),
       drawLine(buildSpiralLine(1, turnCount + 1, 1), { color: "#4a3f63", width: 3 }),
     ]),
-    drawPart({ outline: BUTTERFLY_FOOT, fill: "#3d2c4b", gloss: 0.2, grain: 0.1, edgeOpacity: 0 }),
+    drawShape({ outline: BUTTERFLY_FOOT, fill: "#3d2f4d", blur: 9 }),
   ];
 }
 

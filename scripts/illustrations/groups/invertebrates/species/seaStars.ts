@@ -5,7 +5,7 @@ import { drawShape, drawStroke } from "../../../drawing/shapes";
 import { samplePath } from "../../../drawing/spline";
 import { repeatElement, type Drawing } from "../../../drawing/svg";
 import type { SpeciesIllustration } from "../../../types";
-import { drawLine, drawSetae, getPolarPoint } from "../template/appendages";
+import { drawLine, getPolarPoint } from "../template/appendages";
 import { buildEllipse, drawGranule, drawGranules } from "../template/surfaces";
 import { buildRing, buildTubeOutline, createTubeSurface } from "../template/tube";
 
@@ -53,7 +53,7 @@ function drawRedSeaStar(): Drawing {
       armAxes.map(drawPaxillae),
       armAxes.map((path) => drawStroke({ path, fill: "#7d1233", width: 60, opacity: 0.36, blur: 16 })),
       drawShape({ outline: buildEllipse(center, 40), fill: "#6a0f28", opacity: 0.25, blur: 14 }),
-      drawGranule(parsePoint(madreporite), 11, "#eea08e", "#5f0d1c"),
+      drawGranule(parsePoint(madreporite), 9, "#e2766e", "#5f0d1c"),
     ],
   });
 }
@@ -63,8 +63,10 @@ const SUN_STAR = {
   discRadius: 112,
   armCount: 44,
   ringCount: 30,
-  armRadii: [8, 12, 11, 8, 6, 2],
+  armRadii: [8, 12, 11, 8, 5, 1],
 };
+const ARM_OVERLAP = 14;
+const DISC_FILL = { axis: "540,350 660,560", colors: ["#e68a62", "#d05f42", "#a8412e"] };
 
 function drawSunStarArm(index: number): Drawing {
   const { center, discRadius, armCount, ringCount, armRadii } = SUN_STAR;
@@ -77,13 +79,12 @@ function drawSunStarArm(index: number): Drawing {
     getPolarPoint(
       center,
       degrees + turn,
-      discRadius - 14 + ((reach - discRadius + 14) * step) / (turns.length - 1),
+      discRadius - ARM_OVERLAP + ((reach - discRadius + ARM_OVERLAP) * step) / (turns.length - 1),
     ),
   );
   const surface = createTubeSurface({ axis, radii: armRadii });
   const outline = buildTubeOutline(surface);
   return [
-    drawSetae(axis, { color: "#c9794f", width: 1.4, count: 46, length: 13, angles: [-80, 80] }),
     drawShape({
       outline,
       fill: { axis: [surface(0, 0), surface(1, 0)], colors: ["#c9553c", "#e07a48", "#e58c72"] },
@@ -98,23 +99,11 @@ function drawSunStarArm(index: number): Drawing {
 }
 
 function drawSunStar(): Drawing {
-  const disc = buildEllipse(SUN_STAR.center, SUN_STAR.discRadius);
+  const disc = buildEllipse(SUN_STAR.center, SUN_STAR.discRadius + ARM_OVERLAP);
   return [
     repeatElement(SUN_STAR.armCount, (_, index) => drawSunStarArm(index)),
-    drawPart({
-      outline: disc,
-      fill: "#d05f42",
-      shade: 0.24,
-      grain: 0.12,
-      edgeOpacity: 0,
-      markings: drawGranules({
-        region: disc,
-        count: 520,
-        radius: 2.4,
-        color: "#f6c39c",
-        shadowColor: "#7a2718",
-      }),
-    }),
+    drawShape({ outline: disc, fill: DISC_FILL, blur: 7 }),
+    drawGranules({ region: disc, count: 620, radius: 2, color: "#f6c39c", shadowColor: "#7a2718" }),
   ];
 }
 

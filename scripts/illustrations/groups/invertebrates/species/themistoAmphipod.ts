@@ -18,10 +18,11 @@ const BODY: Tube = {
 };
 const SEGMENT_BOUNDARIES = [0, 0.08, 0.15, 0.22, 0.29, 0.36, 0.43, 0.5, 0.62, 0.74, 0.85, 0.93, 1];
 const DORSAL_SPINE_POSITIONS = [0.43, 0.5, 0.62, 0.74];
-const HEAD = "304,212 230,214 166,262 142,340 170,410 236,436 306,410 340,320";
-const EYE = "292,226 230,226 176,268 156,338 184,390 240,392 292,362 316,296";
-const EYE_DIVISION = { path: "160,330 230,336 310,306", fill: "#b98a7e", width: 5, opacity: 0.5, blur: 2 };
-const COLORS = ["#fbefe3", "#dfbfac", "#83504f"] as const;
+const HEAD = "304,212 230,214 166,262 142,340 170,406 232,434 262,446 306,410 340,320";
+const EYE = "300,214 230,214 166,262 143,336 164,388 226,396 288,368 322,292";
+const EYE_FILL = { axis: "210,210 250,400", colors: ["#a8786a", "#59302f", "#24121a", "#4a2828"] };
+const EYE_DIVISION = { path: "160,330 230,336 310,306", fill: "#b98a7e", width: 5, opacity: 0.22, blur: 3 };
+const COLORS = ["#f0dccd", "#cfab9b", "#83504f"] as const;
 const FAR_COLORS = ["#d8c4c0", "#b99c9b", "#7b5a62"] as const;
 const SPINES = { color: "#6f4143", width: 1.5, count: 34, length: 24, angles: [70] };
 const LIMB_SETS: LimbSet[] = [
@@ -123,7 +124,7 @@ function drawAmphipod(): Drawing {
     ),
     drawSegments(surface, SEGMENT_BOUNDARIES, { fill: "#e8cfbd", markings, shade: 0.28, gloss: 0.4 }),
     drawPart({ outline: HEAD, fill: "#d3ac9c", shade: 0.35 }),
-    drawCompoundEye(EYE, "#341a22"),
+    drawCompoundEye(EYE, EYE_FILL),
     drawStroke(EYE_DIVISION),
   ];
 }

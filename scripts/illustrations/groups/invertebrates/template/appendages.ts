@@ -12,13 +12,13 @@ import { drawShape } from "../../../drawing/shapes";
 import { buildPath, createCurve } from "../../../drawing/spline";
 import { VIEW_BOX, repeatElement, transformGroup, type Drawing } from "../../../drawing/svg";
 
-export interface LineStyle {
+interface LineStyle {
   color: string;
   width: number;
   opacity?: number;
 }
 
-export interface Setae extends LineStyle {
+interface Setae extends LineStyle {
   count: number;
   length: number;
   /** One row of bristles per entry, in degrees clockwise from the direction of the path. */
@@ -68,11 +68,17 @@ function drawLimbSegment(
   [highlight, base, shadow]: LimbStyle["colors"],
 ): Drawing {
   const angle = getAngleDegrees(start, end);
-  const middle = interpolatePoint(start, end, 0.6);
+  const middle = interpolatePoint(start, end, 0.5);
   const middleRadius = (startRadius + endRadius) / 2;
   const buildSide = (turn: number) => [
     getPolarPoint(start, angle + turn, startRadius * 0.74),
-    getPolarPoint(middle, angle + turn, middleRadius),
+    ...[0.15, 0.5, 0.85].map((fraction) =>
+      getPolarPoint(
+        interpolatePoint(start, end, fraction),
+        angle + turn,
+        startRadius * 0.9 + (endRadius - startRadius * 0.9) * fraction,
+      ),
+    ),
     getPolarPoint(end, angle + turn, endRadius * 0.94),
   ];
   const root = getPolarPoint(start, angle + 180, startRadius * 0.6);

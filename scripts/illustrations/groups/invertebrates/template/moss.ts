@@ -7,11 +7,9 @@ import { drawLine, getPolarPoint, translateDrawing } from "./appendages";
 const CUSHION = {
   outline: "80,0 260,-42 600,-54 940,-42 1120,0 940,44 600,58 260,44",
   fill: "#8a9a55",
-  opacity: 0.75,
-  blur: 9,
 };
 const LEAF_COLORS = ["#6d8339", "#8fa34b", "#b3bd68", "#c8c98a"];
-const SHOOT_COUNT = 700;
+const SHOOT_COUNT = 1100;
 const LEAVES_PER_SHOOT = 5;
 
 /** Draws a moss cushion centred on the y coordinate `level`. */
@@ -22,7 +20,6 @@ export function drawMoss(level: number): Drawing {
       drawLine([root, getPolarPoint(root, -165 + fraction * 150 + getRandom(-14, 14), getRandom(8, 16))], {
         color,
         width: 3,
-        opacity: 0.8,
       }),
     );
   });

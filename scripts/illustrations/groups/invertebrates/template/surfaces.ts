@@ -1,21 +1,22 @@
 import { parsePoint, type Landmarks, type Point } from "../../../drawing/geometry";
 import { drawPart } from "../../../drawing/part";
-import { drawEllipse, drawShape } from "../../../drawing/shapes";
+import { drawEllipse } from "../../../drawing/shapes";
 import { buildPath } from "../../../drawing/spline";
 import { applyFilter, type Drawing, type Paint } from "../../../drawing/svg";
 import { scatterElements } from "../../../drawing/textures";
 import { getPolarPoint } from "./appendages";
 import { listFractions } from "./tube";
 
-/** Transparent tissue. The darker rim keeps the outline legible on a pale background. */
+/**
+ * Transparent tissue. The darker rim keeps the outline legible on a pale background.
+ * `tint` is opaque, because partial alpha multiplies the size of the WebP file.
+ */
 export interface GlassPart {
   outline: Landmarks;
   tint: Paint;
   rimColor: string;
   rimWidth: number;
 }
-
-const GLASS_OPACITY = 0.6;
 
 export function buildEllipse(center: string | Point, radiusX: number, radiusY = radiusX): Point[] {
   const { x, y } = parsePoint(center);
@@ -41,10 +42,9 @@ export function drawGlassPart(
     `<feGaussianBlur stdDeviation="${rimWidth / 2}"/>`,
   );
   return [
-    drawShape({ outline, fill: tint, opacity: GLASS_OPACITY }),
     drawPart({
       outline,
-      fill: "none",
+      fill: tint,
       markings: [rim, contents],
       details: strokeOutline("#fff", 8, 0.4),
       shade: 0.08,
@@ -56,14 +56,14 @@ export function drawGlassPart(
   ];
 }
 
-export function drawCompoundEye(outline: Landmarks, fill: string): Drawing {
+export function drawCompoundEye(outline: Landmarks, fill: Paint): Drawing {
   const facets = scatterElements(outline, 260, (center) =>
     drawEllipse({ center, radiusX: 1.1, fill: "#c9a58f", opacity: 0.16 }),
   );
   return drawPart({ outline, fill, markings: facets, gloss: 0.75, light: 0.06 });
 }
 
-export interface Granules {
+interface Granules {
   region: Landmarks;
   count: number;
   radius: number;

@@ -12,6 +12,9 @@ export interface Tube {
 /** `along` runs from 0 to 1. `across` runs from -1 to 1, which is below an axis that points right. */
 export type TubeSurface = (along: number, across: number) => Point;
 
+const LINE_POINT_COUNT = 90;
+const MAX_OVERLAP_LENGTH = 0.14;
+
 export function listFractions(count: number): number[] {
   return Array.from({ length: count }, (_, index) => index / (count - 1));
 }
@@ -21,15 +24,16 @@ export function createTubeSurface({ axis, radii }: Tube): TubeSurface {
   // The wide spacing makes the arc length of the radius profile proportional to its x coordinate.
   const getProfile = createCurve(radii.map((radius, index) => ({ x: index * 1000, y: radius })));
   return (along, across) => {
-    const center = getCenter(along);
-    const tangent = getUnitVector(getCenter(along - 0.01), getCenter(along + 0.01));
-    const offset = getProfile(along).y * across;
+    const fraction = Math.max(0, Math.min(1, along));
+    const center = getCenter(fraction);
+    const tangent = getUnitVector(getCenter(fraction - 0.01), getCenter(fraction + 0.01));
+    const offset = getProfile(fraction).y * across;
     return { x: center.x - tangent.y * offset, y: center.y + tangent.x * offset };
   };
 }
 
 export function buildLengthwiseLine(surface: TubeSurface, across: number, start = 0, end = 1): Point[] {
-  return listFractions(40).map((fraction) => surface(start + (end - start) * fraction, across));
+  return listFractions(LINE_POINT_COUNT).map((fraction) => surface(start + (end - start) * fraction, across));
 }
 
 /** `bow` shifts the middle of the ring along the axis, which suggests a round cross-section. */
@@ -50,16 +54,17 @@ export function drawSegments(
   const plates = boundaries.slice(1).map((end, index) => {
     const start = getElement(boundaries, index);
     const length = end - start;
+    const overlap = Math.min(length, MAX_OVERLAP_LENGTH);
     const buildSide = (side: number) => [
       surface(start - length * 0.2, side * 0.86),
       surface(start + length * 0.4, side * 1.03),
-      surface(end - length * 0.08, side),
-      surface(end + length * 0.06, side * 0.7),
+      surface(end - overlap * 0.08, side),
+      surface(end + overlap * 0.06, side * 0.7),
     ];
     return [
       surface(start - length * 0.4, 0),
       ...buildSide(-1),
-      surface(end + length * 0.14, 0),
+      surface(end + overlap * 0.14, 0),
       ...buildSide(1).reverse(),
     ];
   });

@@ -5,7 +5,7 @@ import { createSealView, type Seal } from "../template/seal";
 const SKULL_CONTOUR = "4,38 -3,14 -1,-10 16,-25 56,-28 96,-38 134,-64 190,-86 260,-88 330,-66";
 
 const HEAD: SealHead = {
-  contour: `250,150 172,112 102,90 52,79 28,66 20,50! ${SKULL_CONTOUR}`,
+  contour: `244,160 172,116 102,90 52,79 28,66 20,50! ${SKULL_CONTOUR}`,
   patches: [
     {
       outline: "-10,-20 90,-50 200,-100 320,-80 270,-30 170,6 70,8 0,20",
@@ -13,7 +13,7 @@ const HEAD: SealHead = {
       opacity: 0.62,
       blur: 15,
     },
-    { outline: "14,46 80,44 140,52 110,72 40,72", fill: "#b9705c", opacity: 0.45, blur: 7 },
+    { outline: "14,46 80,44 140,52 110,72 40,72", fill: "#a87a62", opacity: 0.3, blur: 7 },
   ],
   hollows: ["76,-10 104,8 116,40", "150,92 220,80 262,24"],
   ridges: ["40,-20 90,-28 140,-56 200,-70", "140,18 190,14 236,-4", "18,24 50,16 86,26"],
@@ -30,7 +30,7 @@ const ADULT: Seal = {
   head: HEAD,
   headPose: { nose: "60,350", angle: 7, scale: 0.54 },
   trunk:
-    "300,362 370,378 460,378 580,388 700,420 820,470 920,510 1000,520 1004,568 920,590 790,610 620,618 460,614 350,596 274,556 222,498",
+    "300,362 370,378 460,378 580,388 700,420 820,470 920,510 1000,520 1002,566 920,584 790,610 620,618 460,614 350,596 274,556 222,498",
   spine: "60,354 200,390 340,480 680,510 1000,546",
   coat: "#e2d8c0",
   gloss: 0.2,
@@ -95,7 +95,7 @@ const ADULT: Seal = {
   nearFlippers: [
     {
       kind: "trueHind",
-      transform: "translate(998 545) rotate(-5) scale(.76 .76)",
+      transform: "translate(994 544) rotate(-2) scale(.76 .76)",
       colors: ["#a99a80", "#594b3c"],
     },
     {
@@ -152,5 +152,5 @@ export const crabeaterSeal: SpeciesIllustration = {
   speciesId: "crabeater-seal",
   mainView: createSealView("Adult", ADULT),
   secondView: createSealView("Head and lobed teeth", GAPING_HEAD),
-  thumbnailCrop: { left: 20, top: 230, size: 330 },
+  thumbnailCrop: { left: 15, top: 210, size: 315 },
 };

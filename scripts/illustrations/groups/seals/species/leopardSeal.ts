@@ -12,7 +12,7 @@ const WHISKERS = {
 } as const;
 
 const HEAD: SealHead = {
-  contour: `330,166 244,144 154,124 80,106 36,88 20,58! ${SKULL_CONTOUR}`,
+  contour: `320,184 244,148 154,124 80,106 36,88 20,58! ${SKULL_CONTOUR}`,
   patches: [
     {
       outline: "-30,-40! -14,36 70,34 160,26 250,20 340,44 440,60 440,-120! 100,-120!",
@@ -43,7 +43,7 @@ const ADULT: Seal = {
   head: HEAD,
   headPose: { nose: "58,306", angle: 4, scale: 0.59 },
   trunk:
-    "346,318 400,346 474,356 560,374 670,408 780,456 880,504 950,528 1000,538 1000,584 920,596 800,608 640,614 490,612 400,592 334,540 288,466",
+    "346,318 400,346 474,356 560,374 670,408 780,456 880,504 950,528 1000,538 1000,584 920,596 800,608 640,614 490,612 400,592 334,548 282,476",
   spine: "58,300 240,330 400,470 700,520 1000,562",
   coat: "#d9d7cd",
   gloss: 0.16,
@@ -162,5 +162,5 @@ export const leopardSeal: SpeciesIllustration = {
   speciesId: "leopard-seal",
   mainView: createSealView("Adult", ADULT),
   secondView: createSealView("Head and gape", GAPING_HEAD),
-  thumbnailCrop: { left: 20, top: 170, size: 370 },
+  thumbnailCrop: { left: 10, top: 140, size: 380 },
 };

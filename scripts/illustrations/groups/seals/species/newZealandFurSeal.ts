@@ -76,5 +76,5 @@ const MALE: Seal = {
 export const newZealandFurSeal: SpeciesIllustration = {
   speciesId: "new-zealand-fur-seal",
   mainView: createSealView("Adult male", MALE),
-  thumbnailCrop: { left: 20, top: 60, size: 410 },
+  thumbnailCrop: { left: 5, top: 35, size: 410 },
 };

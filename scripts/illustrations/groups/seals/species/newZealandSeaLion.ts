@@ -86,5 +86,5 @@ const MALE: Seal = {
 export const newZealandSeaLion: SpeciesIllustration = {
   speciesId: "new-zealand-sea-lion",
   mainView: createSealView("Adult male", MALE),
-  thumbnailCrop: { left: 30, top: 50, size: 420 },
+  thumbnailCrop: { left: 10, top: 30, size: 420 },
 };

@@ -42,7 +42,7 @@ const ADULT: Seal = {
       "194,254 220,330 244,400 290,470",
       "220,270 250,346 296,424 370,500",
     ],
-    fill: "#5b4638",
+    fill: "#44342a",
     width: 17,
     opacity: 0.8,
     blur: 4,
@@ -89,5 +89,5 @@ const ADULT: Seal = {
 export const rossSeal: SpeciesIllustration = {
   speciesId: "ross-seal",
   mainView: createSealView("Adult, head raised", ADULT),
-  thumbnailCrop: { left: 40, top: 110, size: 390 },
+  thumbnailCrop: { left: 10, top: 70, size: 400 },
 };

@@ -194,5 +194,5 @@ export const southernElephantSeal: SpeciesIllustration = {
   speciesId: "southern-elephant-seal",
   mainView: createSealView("Adult male", MALE),
   secondView: createSealView("Adult female", FEMALE),
-  thumbnailCrop: { left: 30, top: 40, size: 440 },
+  thumbnailCrop: { left: 10, top: 0, size: 460 },
 };
