@@ -1,6 +1,6 @@
 import { z } from "zod";
 
-import { syncFieldsSchema } from "./record";
+import { syncFieldsSchema, type RecordContent } from "./record";
 import { calendarDateSchema, timeOfDaySchema } from "./time";
 
 export const SCHEDULE_ITEM_TYPES = ["landing", "zodiac", "lecture", "meal", "other"] as const;
@@ -23,3 +23,6 @@ export const scheduleItemSchema = syncFieldsSchema.extend({
   sortOrder: z.int(),
 });
 export type ScheduleItem = z.infer<typeof scheduleItemSchema>;
+
+/** The fields of an item that a guide enters. */
+export type ScheduleItemFields = Omit<RecordContent<ScheduleItem>, "voyageId" | "sortOrder">;

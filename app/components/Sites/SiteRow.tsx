@@ -1,0 +1,54 @@
+import { StyleSheet, View } from "react-native";
+
+import { SPACING, TOUCH_TARGETS } from "../../constants/layout";
+import { formatDistance } from "../../domain/Geo/formatGeo";
+import type { SiteMatch } from "../../domain/Sites/createSiteSearch";
+import { useSetting } from "../../hooks/Common/useSetting";
+import { joinParts } from "../../utils/formatText";
+import { AppText } from "../Common/AppText";
+import { Icon } from "../Common/Icon";
+import { Touchable } from "../Common/Touchable";
+
+interface SiteRowProps extends SiteMatch {
+  onPress(): void;
+}
+
+export function SiteRow({ site, distanceM, isSuggested, onPress }: SiteRowProps) {
+  const units = useSetting("units");
+  const tags = joinParts(isSuggested && "Nearest", site.bundled ? site.edited && "Edited" : "Added");
+  const details = joinParts(distanceM !== undefined && formatDistance(distanceM, units), site.region);
+  return (
+    <Touchable
+      aria-label={site.name}
+      accessibilityHint={joinParts(tags, details)}
+      onPress={onPress}
+      style={styles.row}
+    >
+      <Icon name={isSuggested ? "navigate" : "location-outline"} size={24} />
+      <View style={styles.text}>
+        {tags ? (
+          <AppText variant="overline" color="primaryText">
+            {tags}
+          </AppText>
+        ) : null}
+        <AppText variant="button">{site.name}</AppText>
+        <AppText variant="secondary" color="textSecondary">
+          {details}
+        </AppText>
+      </View>
+      <Icon name="chevron-forward" size={18} color="placeholder" />
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    minHeight: TOUCH_TARGETS.gloved,
+    flexDirection: "row",
+    alignItems: "center",
+    gap: SPACING.gap,
+    paddingHorizontal: SPACING.card,
+    paddingVertical: 10,
+  },
+  text: { flex: 1 },
+});
