@@ -6,6 +6,8 @@ import { MAX_NAME_LENGTH } from "./voyage";
 
 export const MAX_SKIP_REASON_LENGTH = 500;
 export const MAX_HEADCOUNT = 999;
+/** The item whose tick counts only while the recorded boats out and back balance. */
+export const HEADCOUNT_ITEM_ID = "headcount";
 
 const checklistItemSchema = z.object({
   id: z.string().min(1).max(80),
@@ -57,3 +59,5 @@ export const headcountEntrySchema = syncFieldsSchema.extend({
   guideName: z.string().max(MAX_NAME_LENGTH).optional(),
 });
 export type HeadcountEntry = z.infer<typeof headcountEntrySchema>;
+
+export type PersonCounts = Pick<HeadcountEntry, "passengerCount" | "staffCount" | "crewCount">;
