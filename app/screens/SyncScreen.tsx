@@ -1,5 +1,29 @@
-import { ScreenHeader } from "../components/Common/ScreenHeader";
+import { Card } from "../components/Common/Card";
+import { Screen } from "../components/Common/Screen";
+import { SectionTitle } from "../components/Common/SectionTitle";
+import { TextList } from "../components/Common/TextList";
+import { ImportSection } from "../components/Sync/ImportSection";
+import { NoVoyageToExport } from "../components/Sync/NoVoyageToExport";
+import { ShareSection } from "../components/Sync/ShareSection";
+import { useActiveVoyage } from "../hooks/Voyage/useActiveVoyage";
+
+const SYNC_STEPS = [
+  "Export a file on one phone.",
+  "Send it by AirDrop, Quick Share or a USB stick, and save it on the other phone.",
+  "Import it there. The latest edit of each record is kept, and importing twice adds nothing twice.",
+];
 
 export function SyncScreen() {
-  return <ScreenHeader title="Sync" />;
+  const voyage = useActiveVoyage();
+  return (
+    <Screen title="Sync" subtitle="By file, with no connection">
+      <ImportSection />
+      <SectionTitle icon="share" title="Export" />
+      {voyage ? <ShareSection /> : <NoVoyageToExport />}
+      <SectionTitle icon="swap-horizontal" title="How it works" />
+      <Card>
+        <TextList isNumbered lines={SYNC_STEPS} />
+      </Card>
+    </Screen>
+  );
 }

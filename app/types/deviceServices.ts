@@ -6,7 +6,7 @@ export type Unsubscribe = () => void;
 /** Paths start with "documents/" or "cache/". Writes and moves create missing parent directories. */
 export interface FileStorage {
   readText(path: string): Promise<string>;
-  readBytes(path: string): Promise<Uint8Array>;
+  readBytes(path: string): Promise<Uint8Array<ArrayBuffer>>;
   writeText(path: string, text: string): Promise<void>;
   /** Creates the file if it does not exist. */
   appendBytes(path: string, bytes: Uint8Array): Promise<void>;

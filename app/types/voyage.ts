@@ -5,6 +5,13 @@ import { calendarDateSchema, utcOffsetSchema } from "./time";
 
 export const MAX_NAME_LENGTH = 80;
 
+const voyageVersionSchema = syncFieldsSchema.pick({
+  createdAt: true,
+  updatedAt: true,
+  updatedByDeviceId: true,
+});
+export type VoyageVersion = z.infer<typeof voyageVersionSchema>;
+
 export const voyageSchema = syncFieldsSchema.extend({
   name: z.string().min(1).max(MAX_NAME_LENGTH),
   shipName: z.string().max(MAX_NAME_LENGTH).optional(),
@@ -14,5 +21,7 @@ export const voyageSchema = syncFieldsSchema.extend({
   utcOffsets: z.array(utcOffsetSchema).min(1),
   /** The ids that other devices use for this voyage. */
   linkedVoyageIds: z.array(z.uuid()),
+  /** On a traveller's device, the version of the guides' voyage record that was last adopted. */
+  adoptedVersion: voyageVersionSchema.optional(),
 });
 export type Voyage = z.infer<typeof voyageSchema>;

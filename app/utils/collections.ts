@@ -22,3 +22,9 @@ export function compareStrings(first: string, second: string): number {
   if (first === second) return 0;
   return first < second ? -1 : 1;
 }
+
+export function splitIntoChunks<Item>(items: readonly Item[], chunkLength: number): Item[][] {
+  return Array.from({ length: Math.ceil(items.length / chunkLength) }, (_, index) =>
+    items.slice(index * chunkLength, (index + 1) * chunkLength),
+  );
+}

@@ -32,3 +32,11 @@ export function splitLines(text = ""): string[] {
     .map((line) => line.trim())
     .filter(Boolean);
 }
+
+/** "12 KB", "1.4 MB" or "150 MB", in the decimal units that phones show. */
+export function formatByteCount(byteCount: number): string {
+  const kilobytes = Math.ceil(byteCount / 1000);
+  if (kilobytes < 1000) return `${kilobytes} KB`;
+  const megabytes = kilobytes / 1000;
+  return `${megabytes < 10 ? formatOneDecimal(megabytes) : formatNumber(Math.round(megabytes))} MB`;
+}

@@ -14,13 +14,15 @@ export class TaskCancelledError extends Error {
 /** For callers that show no progress and never cancel. */
 export const UNOBSERVED_TASK: TaskControl = { isCancelled: () => false, reportProgress: () => undefined };
 
-/**
- * Reports `fraction`, yields to the UI and throws TaskCancelledError if `task` was cancelled.
- * It uses a timer because promises and setImmediate are microtasks in React Native, which block touch events.
- */
+/** Uses a timer, because promises and setImmediate are microtasks in React Native and block touch events. */
+export function yieldToUi(): Promise<void> {
+  return new Promise((resolve) => setTimeout(resolve, 0));
+}
+
+/** Reports `fraction`, yields to the UI and throws TaskCancelledError if `task` was cancelled. */
 export async function advanceTask(task: TaskControl, fraction: number): Promise<void> {
   task.reportProgress(fraction);
-  await new Promise((resolve) => setTimeout(resolve, 0));
+  await yieldToUi();
   if (task.isCancelled()) throw new TaskCancelledError();
 }
 

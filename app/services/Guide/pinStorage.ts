@@ -2,6 +2,7 @@ import { z } from "zod";
 
 import type { CryptoProvider, SecureStorage } from "../../types/deviceServices";
 import { instantSchema } from "../../types/time";
+import { toHex } from "../../utils/toHex";
 
 const PIN_KEY = "guide-pin";
 const SALT_BYTE_COUNT = 16;
@@ -13,10 +14,6 @@ const pinRecordSchema = z.object({
   lockUntil: instantSchema.nullable(),
 });
 export type PinRecord = z.infer<typeof pinRecordSchema>;
-
-function toHex(bytes: Uint8Array): string {
-  return Array.from(bytes, (byte) => byte.toString(16).padStart(2, "0")).join("");
-}
 
 export function createPinSalt(cryptoProvider: CryptoProvider): string {
   return toHex(cryptoProvider.getRandomBytes(SALT_BYTE_COUNT));

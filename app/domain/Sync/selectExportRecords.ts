@@ -1,0 +1,65 @@
+import type { TrackPoint } from "../../types/position";
+import type { Entry, Role, SyncFields } from "../../types/record";
+import type { Sighting } from "../../types/sighting";
+import type { SyncKind, SyncRecords } from "../../types/sync";
+import type { Instant } from "../../types/time";
+import type { Voyage } from "../../types/voyage";
+import { isTombstone } from "../Records/syncFields";
+import { isOwnSighting } from "../Sightings/selectSightings";
+import { addDays } from "../Time/calendar";
+import { toInstant } from "../Time/shipTime";
+import { ALLOWED_RECORD_TYPES, pickRecords } from "./syncRecords";
+
+export function getOwnerRole(entry: Entry<Sighting>): Role {
+  return isTombstone(entry) ? entry.role : entry.loggedBy;
+}
+
+/** Returns a test of whether an instant falls on one of the voyage's dates in ship time. */
+export function createVoyageDateFilter({ utcOffsets, startDate, endDate }: Voyage) {
+  const start = toInstant(utcOffsets, startDate, "00:00");
+  const end = endDate && toInstant(utcOffsets, addDays(endDate, 1), "00:00");
+  return (instant: Instant) => instant >= start && (!end || instant < end);
+}
+
+function omitLocalTombstones<SyncedRecord extends SyncFields>(entries: Entry<SyncedRecord>[]) {
+  return entries.filter((entry) => !(isTombstone(entry) && entry.localOnly));
+}
+
+/** A restored sighting keeps the id of the user's previous device, so its tombstone is matched by its editor. */
+function isOwnEntry(entry: Entry<Sighting>, deviceId: string): boolean {
+  if (!isTombstone(entry)) return isOwnSighting(entry);
+  return entry.sourceDeviceId === deviceId || entry.updatedByDeviceId === deviceId;
+}
+
+function selectSightings(kind: SyncKind, entries: Entry<Sighting>[], deviceId: string): Entry<Sighting>[] {
+  if (kind === "traveller") return entries.filter((entry) => isOwnEntry(entry, deviceId));
+  if (kind === "guide") return entries.filter((entry) => getOwnerRole(entry) === "guide");
+  return entries;
+}
+
+/** A sync file's track is limited to the voyage's dates, so that it reveals no home address. */
+function selectTrack(kind: SyncKind, points: TrackPoint[], voyage: Voyage): TrackPoint[] {
+  if (kind === "journey") return points;
+  const isDuringVoyage = createVoyageDateFilter(voyage);
+  return points.filter(({ recordedAt }) => isDuringVoyage(recordedAt));
+}
+
+/** Returns those of `storedRecords` that a file of `kind` holds. */
+export function selectExportRecords(
+  kind: SyncKind,
+  storedRecords: SyncRecords,
+  voyage: Voyage,
+  deviceId: string,
+): SyncRecords {
+  const sharedRecords = {
+    sightings: selectSightings(kind, omitLocalTombstones(storedRecords.sightings), deviceId),
+    track: selectTrack(kind, storedRecords.track, voyage),
+    schedule: omitLocalTombstones(storedRecords.schedule),
+    siteEdits: omitLocalTombstones(storedRecords.siteEdits),
+    checklistRuns: omitLocalTombstones(storedRecords.checklistRuns),
+    checklistEntries: omitLocalTombstones(storedRecords.checklistEntries),
+    headcounts: omitLocalTombstones(storedRecords.headcounts),
+    diary: storedRecords.diary,
+  };
+  return pickRecords(sharedRecords, ALLOWED_RECORD_TYPES[kind]);
+}

@@ -1,0 +1,22 @@
+import { selectExportRecords } from "../domain/Sync/selectExportRecords";
+import { SYNC_FORMAT_VERSION, type SyncKind, type SyncPayload } from "../types/sync";
+import type { Instant } from "../types/time";
+import type { Stores } from "./createStores";
+
+/** Returns what a file of `kind` holds of the active voyage. */
+export function buildExportPayload(stores: Stores, kind: SyncKind, exportedAt: Instant): SyncPayload {
+  const { activeVoyage: voyage, activeRecords } = stores.voyages.getState();
+  if (!voyage) throw new Error("An export requires an activeVoyage");
+  const storedRecords = {
+    sightings: activeRecords.sightings.getEntries(),
+    track: [...activeRecords.track.getState().points],
+    schedule: activeRecords.schedule.getEntries(),
+    siteEdits: stores.siteEdits.getEntries(),
+    checklistRuns: activeRecords.checklistRuns.getEntries(),
+    checklistEntries: activeRecords.checklistEntries.getEntries(),
+    headcounts: activeRecords.headcounts.getEntries(),
+    diary: [...activeRecords.diary.getState().records],
+  };
+  const records = selectExportRecords(kind, storedRecords, voyage, stores.settings.getState().deviceId);
+  return { formatVersion: SYNC_FORMAT_VERSION, kind, exportedAt, voyage, records };
+}
