@@ -6,6 +6,7 @@ import { SPACING } from "../../constants/layout";
 import type { JourneyDay } from "../../domain/Journey/buildJourney";
 import { formatDayTitle } from "../../domain/Journey/formatDayTitle";
 import { formatDate, formatDayHeading } from "../../domain/Time/formatTime";
+import { useAppNavigation } from "../../hooks/Common/useAppNavigation";
 import { useBottomPadding } from "../../hooks/Common/useBottomPadding";
 import { useDiaryDrafts } from "../../hooks/Journey/useDiaryDrafts";
 import { useJourney } from "../../hooks/Journey/useJourney";
@@ -14,6 +15,7 @@ import type { Sighting } from "../../types/sighting";
 import type { CalendarDate } from "../../types/time";
 import type { Voyage } from "../../types/voyage";
 import { AppText } from "../Common/AppText";
+import { Button } from "../Common/Button";
 import { EmptyState } from "../Common/EmptyState";
 import { TimelineItem } from "../Common/TimelineItem";
 import { SightingListModal } from "../Sightings/SightingListModal";
@@ -27,6 +29,7 @@ interface JourneyTimelineProps {
 
 /** The voyage's totals above its days, latest first. */
 export function JourneyTimeline({ voyage }: JourneyTimelineProps) {
+  const navigation = useAppNavigation();
   const journey = useJourney(voyage);
   const sites = useLandingSites();
   const drafts = useDiaryDrafts();
@@ -78,7 +81,17 @@ export function JourneyTimeline({ voyage }: JourneyTimelineProps) {
         keyboardShouldPersistTaps="handled"
         maintainVisibleContentPosition={{ disabled: true }}
         contentContainerStyle={{ ...styles.content, ...bottomPadding }}
-        ListHeaderComponent={<TotalsSection journey={journey} />}
+        ListHeaderComponent={
+          <>
+            <TotalsSection journey={journey} />
+            <Button
+              label="Export journey"
+              icon="share-outline"
+              variant="outlined"
+              onPress={() => navigation.navigate("JourneyExport")}
+            />
+          </>
+        }
         ListHeaderComponentStyle={styles.header}
         ListEmptyComponent={
           <EmptyState
@@ -98,5 +111,5 @@ export function JourneyTimeline({ voyage }: JourneyTimelineProps) {
 
 const styles = StyleSheet.create({
   content: { paddingHorizontal: SPACING.gutter },
-  header: { paddingTop: SPACING.gutter, paddingBottom: SPACING.section },
+  header: { gap: SPACING.gutter, paddingTop: SPACING.gutter, paddingBottom: SPACING.section },
 });
