@@ -77,7 +77,25 @@ it("names the columns that a file lacks", async () => {
   await expect(replayLines("--track", [SIGHTINGS_HEADER])).rejects.toThrow("recordedAt, lat, lon");
 });
 
-it.each([["--trak", "a.csv"], ["--track"], ["--utc-offset", "3h"]].map((args) => [args]))(
+it.each(["sync.zip", "journey.zip"])(
+  "gives the same figures after importing its own %s",
+  async (fileName) => {
+    const { figures } = await replayLines("--track", TRACK_LINES, ["--output-directory", directory]);
+    const options = parseReplayOptions(["--import", path.join(directory, fileName)]);
+
+    expect(await replayVoyage(options, jest.fn())).toEqual(figures);
+  },
+);
+
+it("fails with the app's message for a refused import", async () => {
+  const importArguments = ["--import", path.join(directory, "input.csv")];
+
+  await expect(replayLines("--track", TRACK_LINES, importArguments)).rejects.toThrow(
+    "This file can't be read\nIt isn't a zip file.",
+  );
+});
+
+it.each([["--trak", "a.csv"], ["--track"], ["--import"], ["--utc-offset", "3h"]].map((args) => [args]))(
   "refuses the arguments %j",
   (args) => {
     expect(() => parseReplayOptions(args)).toThrow("--utc-offset");

@@ -5,22 +5,15 @@ import path from "node:path";
 import { METERS_PER_NAUTICAL_MILE } from "../../app/constants/units";
 import { buildJourney } from "../../app/domain/Journey/buildJourney";
 import { toShipDate } from "../../app/domain/Time/shipTime";
-import { createStores } from "../../app/stores/createStores";
 import type { PositionFix } from "../../app/types/position";
 import { compareStrings } from "../../app/utils/collections";
-import { createFakeServices } from "../fakes/createFakeServices";
-import { createNodeFileStorage } from "./nodeFileStorage";
+import { importFile } from "./importFile";
 import type { ReplayOptions } from "./parseReplayOptions";
 import { readCsvRows, type ReportRejection } from "./readCsvRows";
+import { startDevice, type ReplayDevice } from "./replayDevice";
 import { sightingRowSchema, trackRowSchema, type SightingRow } from "./rowSchemas";
 import { toSightingContent } from "./toSightingContent";
-
-async function startDevice(directory: string) {
-  const services = createFakeServices(createNodeFileStorage(directory));
-  const stores = createStores(services);
-  await stores.loadStores();
-  return { services, stores };
-}
+import { writeOutputFiles } from "./writeOutputFiles";
 
 async function recordVoyage(
   directory: string,
@@ -63,14 +56,16 @@ function toNauticalMiles(distanceM: number): number {
   return Number((distanceM / METERS_PER_NAUTICAL_MILE).toFixed(1));
 }
 
-async function readFigures(directory: string) {
-  const { stores } = await startDevice(directory);
+function readFigures({ stores }: ReplayDevice) {
   const { activeVoyage: voyage, activeRecords } = stores.voyages.getState();
-  if (!voyage?.endDate) throw new Error(`The voyage in ${directory} did not reload.`);
+  if (!voyage) throw new Error("The voyage did not reload.");
   const pointCount = activeRecords.track.getState().points.length;
   const sightings = activeRecords.sightings.getState().records;
   const track = activeRecords.track.getTrack(voyage.utcOffsets);
-  const journey = buildJourney({ voyage, track, sightings, landings: [], diaryNotes: [] }, voyage.endDate);
+  const journey = buildJourney(
+    { voyage, track, sightings, landings: [], diaryNotes: [] },
+    voyage.endDate ?? voyage.startDate,
+  );
   // Without a record, the voyage's dates are only the fake clock's.
   const days = pointCount + sightings.length > 0 ? journey.days : [];
 
@@ -85,9 +80,9 @@ async function readFigures(directory: string) {
   };
 }
 
-/** Records the CSV files through the app's stores, restarts on the same files, and returns the Journey's figures. */
+/** Records the CSV files and applies the imports, restarts on the same files, and returns the Journey's figures. */
 export async function replayVoyage(
-  { trackPath, sightingsPath, offsetMinutes }: ReplayOptions,
+  { trackPath, sightingsPath, offsetMinutes, importPaths, outputDirectory }: ReplayOptions,
   reportRejection: ReportRejection,
 ) {
   const fixes = trackPath === undefined ? [] : readCsvRows(trackPath, trackRowSchema, reportRejection);
@@ -95,8 +90,15 @@ export async function replayVoyage(
     sightingsPath === undefined ? [] : readCsvRows(sightingsPath, sightingRowSchema, reportRejection);
   const directory = mkdtempSync(path.join(tmpdir(), "iceblink-replay-"));
   try {
-    await recordVoyage(directory, fixes, sightingRows, offsetMinutes);
-    return await readFigures(directory);
+    const isImportOnly = importPaths.length > 0 && fixes.length + sightingRows.length === 0;
+    if (!isImportOnly) await recordVoyage(directory, fixes, sightingRows, offsetMinutes);
+    for (const importPath of importPaths) {
+      const isInActiveVoyage = await importFile(await startDevice(directory), importPath);
+      if (!isInActiveVoyage) reportRejection(`${importPath} is a separate voyage, so the output omits it.`);
+    }
+    const device = await startDevice(directory);
+    if (outputDirectory !== undefined) await writeOutputFiles(device, outputDirectory);
+    return readFigures(device);
   } finally {
     rmSync(directory, { recursive: true, force: true });
   }
