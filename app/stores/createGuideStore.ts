@@ -1,25 +1,15 @@
 import { createStore } from "zustand/vanilla";
 
 import {
-  addFailedAttempt,
   getRemainingLockoutMs,
   hasBackgroundTimedOut,
-  isValidPin,
   NO_PIN_ATTEMPTS,
   type PinAttempts,
 } from "../domain/Guide/pinRules";
-import {
-  createPinSalt,
-  hashPin,
-  readPinRecord,
-  removePinRecord,
-  writePinRecord,
-  type PinRecord,
-} from "../services/Guide/pinStorage";
+import { createPinVerifier, type PinCheckResult } from "../services/Guide/createPinVerifier";
 import type { DeviceServices } from "../types/deviceServices";
 import type { Instant } from "../types/time";
 import { ignoreError } from "../utils/ignoreError";
-import { createTaskQueue } from "../utils/taskQueue";
 import type { SettingsStore } from "./createSettingsStore";
 
 interface GuideState extends PinAttempts {
@@ -27,98 +17,94 @@ interface GuideState extends PinAttempts {
   isUnlocked: boolean;
 }
 
-export type PinCheckResult = "correct" | "wrong" | "lockedOut" | "unreadable";
-
 /** The guide PIN and the unlocked state, which is never persisted. */
 export function createGuideStore(services: DeviceServices, settings: SettingsStore) {
-  const { secureStorage, cryptoProvider, clock, appLifecycle, deviceAuthenticator } = services;
+  const { clock, appLifecycle, deviceAuthenticator } = services;
   const store = createStore<GuideState>(() => ({ hasPin: false, isUnlocked: false, ...NO_PIN_ATTEMPTS }));
-  const checkQueue = createTaskQueue();
+  const verifier = createPinVerifier(services, (attempts) => store.setState(attempts));
   let backgroundedAt: Instant | null = null;
 
-  appLifecycle.subscribe((isInForeground) => {
+  appLifecycle.subscribe(async (isInForeground) => {
     const now = clock.getInstant();
     if (backgroundedAt && hasBackgroundTimedOut(backgroundedAt, now)) lockGuideMode();
     backgroundedAt = isInForeground ? null : (backgroundedAt ?? now);
+    // A launch for background location cannot read the iOS keychain while the phone is locked.
+    if (isInForeground) await loadPinState();
   });
 
   function lockGuideMode(): void {
     store.setState({ isUnlocked: false });
   }
 
-  function isLockedOut(): boolean {
-    return getRemainingLockoutMs(store.getState(), clock.getInstant()) > 0;
+  /** A failed read counts as a PIN. `hasGuidePin` covers Android, which returns null if it cannot decrypt. */
+  async function loadPinState(): Promise<void> {
+    const hasStoredPin = await verifier.hasStoredPin().catch(() => true);
+    store.setState({ hasPin: hasStoredPin || settings.getState().hasGuidePin });
   }
 
-  async function loadPinRecord(): Promise<PinRecord | null> {
-    const pinRecord = await readPinRecord(secureStorage);
-    if (pinRecord)
-      store.setState({ failedPinCount: pinRecord.failedPinCount, lockUntil: pinRecord.lockUntil });
-    return pinRecord;
+  /** Clears the PIN and biometric unlock, also on a full disk. Records are kept. */
+  async function clearPin(): Promise<void> {
+    await verifier.removePin();
+    await settings.applySettings({ hasGuidePin: false, biometricEnabled: false }).catch(ignoreError);
+    store.setState({ hasPin: false, isUnlocked: false });
   }
 
-  async function comparePin(pin: string): Promise<PinCheckResult> {
-    const pinRecord = await loadPinRecord();
-    if (!pinRecord) return "unreadable";
-    if (isLockedOut()) return "lockedOut";
-    const isCorrect = (await hashPin(cryptoProvider, pin, pinRecord.pinSalt)) === pinRecord.guidePinHash;
-    const attempts = isCorrect ? NO_PIN_ATTEMPTS : addFailedAttempt(pinRecord, clock.getInstant());
-    // The result is revealed only after the attempt is stored.
-    await writePinRecord(secureStorage, { ...pinRecord, ...attempts });
-    store.setState(attempts);
-    if (isCorrect) return "correct";
-    return isLockedOut() ? "lockedOut" : "wrong";
-  }
-
-  /** Checks `pin` without unlocking. A wrong PIN counts towards the lockout. */
-  function checkPin(pin: string): Promise<PinCheckResult> {
-    return checkQueue.enqueue(() => comparePin(pin)).catch(() => "unreadable");
+  function checkBiometrics(prompt: string): Promise<boolean> {
+    return deviceAuthenticator.authenticateUser({ prompt, allowPasscode: false }).catch(() => false);
   }
 
   return {
     ...store,
-    checkPin,
+    checkPin: verifier.checkPin,
     lockGuideMode,
+    loadPinState,
+    clearPin,
 
-    /** `hasGuidePin` covers Android, which returns null for a value that it cannot decrypt. */
-    async loadPinState(): Promise<void> {
-      const hasPinRecord = await loadPinRecord().then(Boolean, () => true);
-      store.setState({ hasPin: hasPinRecord || settings.getState().hasGuidePin });
-    },
-
-    /** Sets the first PIN, or replaces the PIN while guide mode is unlocked. */
+    /** Sets the first PIN and unlocks guide mode. */
     async setPin(pin: string): Promise<void> {
-      const { hasPin, isUnlocked } = store.getState();
-      if (hasPin && !isUnlocked) throw new Error("Replacing the PIN requires isUnlocked");
-      if (!isValidPin(pin)) throw new RangeError("pin must have 4 to 8 digits");
-      const pinSalt = createPinSalt(cryptoProvider);
-      const guidePinHash = await hashPin(cryptoProvider, pin, pinSalt);
-      await writePinRecord(secureStorage, { guidePinHash, pinSalt, ...NO_PIN_ATTEMPTS });
+      if (store.getState().hasPin) throw new Error("hasPin is true: use changePin");
+      await verifier.storePin(pin);
       // The PIN is in effect from here on, even if a full disk keeps the flag from being stored.
       await settings.applySettings({ hasGuidePin: true }).catch(ignoreError);
-      store.setState({ hasPin: true, isUnlocked: true, ...NO_PIN_ATTEMPTS });
+      store.setState({ hasPin: true, isUnlocked: true });
+    },
+
+    /** Stores `newPin` only if the result for `currentPin` is "correct". */
+    async changePin(currentPin: string, newPin: string): Promise<PinCheckResult> {
+      const result = await verifier.checkPin(currentPin);
+      if (result === "correct") await verifier.storePin(newPin);
+      return result;
     },
 
     async unlockWithPin(pin: string): Promise<PinCheckResult> {
-      const result = await checkPin(pin);
+      const result = await verifier.checkPin(pin);
       if (result === "correct") store.setState({ isUnlocked: true });
+      if (result === "unreadable") await loadPinState();
       return result;
     },
 
     async unlockWithBiometrics(): Promise<boolean> {
-      if (!settings.getState().biometricEnabled || isLockedOut()) return false;
-      const isAuthenticated = await deviceAuthenticator
-        .authenticateUser({ prompt: "Unlock guide mode", allowPasscode: false })
-        .catch(() => false);
+      const isLockedOut = getRemainingLockoutMs(store.getState(), clock.getInstant()) > 0;
+      if (!store.getState().hasPin || !settings.getState().biometricEnabled || isLockedOut) return false;
+      const isAuthenticated = await checkBiometrics("Unlock guide mode");
       if (isAuthenticated) store.setState({ isUnlocked: true });
       return isAuthenticated;
     },
 
-    /** Clears the PIN and biometric unlock. Records are kept. */
-    async clearPin(): Promise<void> {
-      await removePinRecord(secureStorage);
-      await settings.updateSettings({ hasGuidePin: false, biometricEnabled: false });
-      store.setState({ hasPin: false, isUnlocked: false, ...NO_PIN_ATTEMPTS });
+    /** Enabling requires a successful biometric check. Returns whether the setting was stored. */
+    async setBiometricUnlock(biometricEnabled: boolean): Promise<boolean> {
+      if (biometricEnabled && !(await checkBiometrics("Turn on biometric unlock"))) return false;
+      await settings.updateSettings({ biometricEnabled });
+      return true;
+    },
+
+    /** Clears the PIN after the phone's own authentication, if it has any. Returns whether it was cleared. */
+    async resetForgottenPin(): Promise<boolean> {
+      const isAllowed =
+        (await deviceAuthenticator.getSecurityLevel()) === "none" ||
+        (await deviceAuthenticator.authenticateUser({ prompt: "Reset the guide PIN", allowPasscode: true }));
+      if (isAllowed) await clearPin();
+      return isAllowed;
     },
   };
 }

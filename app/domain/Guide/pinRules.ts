@@ -29,6 +29,12 @@ export function getRemainingLockoutMs({ lockUntil }: Pick<PinAttempts, "lockUnti
   return lockUntil ? Math.max(0, getElapsedMs(now, lockUntil)) : 0;
 }
 
+/** Keeps a clock that was set back, for example to ship time, from extending the lockout beyond its duration. */
+export function limitLockout(lockUntil: Instant | null, now: Instant): Instant | null {
+  const latestEnd = addMilliseconds(now, LOCKOUT_DURATION_MS);
+  return lockUntil !== null && lockUntil > latestEnd ? latestEnd : lockUntil;
+}
+
 /** A clock that was set back also counts as a timeout, because the true duration is then unknown. */
 export function hasBackgroundTimedOut(backgroundedAt: Instant, now: Instant): boolean {
   const elapsedMs = getElapsedMs(backgroundedAt, now);
