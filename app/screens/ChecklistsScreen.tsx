@@ -1,5 +1,64 @@
-import { ScreenHeader } from "../components/Common/ScreenHeader";
+import { ChecklistSection } from "../components/Checklist/ChecklistSection";
+import { UnplannedLandingButton } from "../components/Checklist/UnplannedLandingButton";
+import { UnstartedLandingsSection } from "../components/Checklist/UnstartedLandingsSection";
+import { Button } from "../components/Common/Button";
+import { EmptyState } from "../components/Common/EmptyState";
+import { Screen } from "../components/Common/Screen";
+import { NoVoyageCard } from "../components/Guide/NoVoyageCard";
+import { isChecklistOpen, selectLandingsWithoutRun } from "../domain/Checklist/landingChecklists";
+import { useLandingChecklists } from "../hooks/Checklist/useLandingChecklists";
+import { useActiveVoyage } from "../hooks/Voyage/useActiveVoyage";
+import { useShipTime } from "../hooks/Voyage/useShipTime";
+import { useRecords, useVoyageRecords } from "../hooks/Voyage/useVoyageRecords";
+import type { ScreenProps } from "../types/navigation";
 
-export function ChecklistsScreen() {
-  return <ScreenHeader title="Checklists" />;
+export function ChecklistsScreen({ navigation }: ScreenProps<"Checklists">) {
+  const voyage = useActiveVoyage();
+  const { today } = useShipTime();
+  const checklists = useLandingChecklists();
+  const landings = selectLandingsWithoutRun(useRecords(useVoyageRecords().schedule), checklists);
+  const isEmpty = checklists.length === 0 && landings.length === 0;
+
+  return (
+    <Screen title="Checklists" subtitle="One for each landing" footer={voyage && <UnplannedLandingButton />}>
+      {!voyage && <NoVoyageCard />}
+      {voyage && isEmpty && (
+        <EmptyState
+          speciesId="adelie-penguin"
+          title="No landings yet"
+          message="Every landing on the schedule gets its own checklist and headcount."
+        >
+          <Button
+            label="Plan a landing"
+            icon="calendar"
+            variant="outlined"
+            onPress={() => navigation.navigate("Schedule")}
+          />
+        </EmptyState>
+      )}
+      <ChecklistSection icon="shield-half" title="Open" checklists={checklists.filter(isChecklistOpen)} />
+      <UnstartedLandingsSection
+        icon="time"
+        title="Not started"
+        landings={landings.filter(({ date }) => date >= today)}
+        today={today}
+      />
+      <ChecklistSection
+        icon="shield-checkmark"
+        title="Completed"
+        checklists={checklists.filter(({ isCompleted }) => isCompleted)}
+      />
+      <UnstartedLandingsSection
+        icon="alert-circle"
+        title="Earlier, without a checklist"
+        landings={landings.filter(({ date }) => date < today)}
+        today={today}
+      />
+      <ChecklistSection
+        icon="close-circle"
+        title="Called off"
+        checklists={checklists.filter((checklist) => !checklist.isCompleted && !isChecklistOpen(checklist))}
+      />
+    </Screen>
+  );
 }

@@ -1,5 +1,44 @@
-import { ScreenHeader } from "../components/Common/ScreenHeader";
+import { ChecklistSection } from "../components/Checklist/ChecklistSection";
+import { GradientTile } from "../components/Common/GradientTile";
+import { Screen } from "../components/Common/Screen";
+import { AshoreAlert } from "../components/Guide/AshoreAlert";
+import { GuideSettingsSection } from "../components/Guide/GuideSettingsSection";
+import { GuideToolsSection } from "../components/Guide/GuideToolsSection";
+import { NoVoyageCard } from "../components/Guide/NoVoyageCard";
+import { TodayCard } from "../components/Guide/TodayCard";
+import { isChecklistOpen } from "../domain/Checklist/landingChecklists";
+import { formatDate, formatVoyageProgress } from "../domain/Time/formatTime";
+import { useLandingChecklists } from "../hooks/Checklist/useLandingChecklists";
+import { useActiveVoyage } from "../hooks/Voyage/useActiveVoyage";
+import { useShipTime } from "../hooks/Voyage/useShipTime";
+import type { ScreenProps } from "../types/navigation";
+import { joinParts } from "../utils/formatText";
 
-export function GuideDashboardScreen() {
-  return <ScreenHeader title="Guide Dashboard" />;
+export function GuideDashboardScreen({ navigation }: ScreenProps<"GuideDashboard">) {
+  const voyage = useActiveVoyage();
+  const { today } = useShipTime();
+  const openChecklists = useLandingChecklists().filter(isChecklistOpen);
+
+  return (
+    <Screen
+      title="Guide"
+      subtitle={joinParts(formatDate(today, "EEE d MMM"), voyage && formatVoyageProgress(voyage, today))}
+    >
+      {openChecklists.map((checklist) => (
+        <AshoreAlert key={checklist.run.id} checklist={checklist} />
+      ))}
+      {voyage ? <TodayCard openChecklists={openChecklists} /> : <NoVoyageCard />}
+      <GradientTile
+        layout="wide"
+        gradient="raspberry"
+        icon="flash"
+        title="Quick Log"
+        subtitle="One tap for each sighting"
+        onPress={() => navigation.navigate("QuickLog")}
+      />
+      <ChecklistSection icon="shield-half" title="Open checklists" checklists={openChecklists} />
+      <GuideToolsSection />
+      <GuideSettingsSection />
+    </Screen>
+  );
 }

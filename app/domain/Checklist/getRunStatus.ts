@@ -25,6 +25,7 @@ export interface ChecklistRunStatus {
   headcount: HeadcountSummary;
   tickedCount: number;
   skippedCount: number;
+  requiredCount: number;
   openRequiredCount: number;
   canComplete: boolean;
   /** False for a completed run that a merged entry or headcount has made incomplete again. */
@@ -63,6 +64,7 @@ export function getRunStatus(
     headcount,
     tickedCount: items.filter(({ state }) => state === "ticked").length,
     skippedCount: items.filter(({ state }) => state === "skipped").length,
+    requiredCount: items.filter(({ required }) => required).length,
     openRequiredCount,
     canComplete,
     isCompleted: run.state === "completed" && canComplete,

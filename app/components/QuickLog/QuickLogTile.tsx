@@ -1,0 +1,101 @@
+import { memo } from "react";
+import { StyleSheet, View } from "react-native";
+
+import { RADII } from "../../constants/layout";
+import type { Theme } from "../../constants/theme";
+import { useServices } from "../../contexts/AppContext";
+import { useThemedStyles } from "../../hooks/Common/useThemedStyles";
+import type { Species } from "../../types/species";
+import { formatNumber, joinParts } from "../../utils/formatText";
+import { AppText } from "../Common/AppText";
+import { Touchable } from "../Common/Touchable";
+import { SpeciesImage } from "../Species/SpeciesImage";
+
+interface QuickLogTileProps {
+  species: Species;
+  todayCount: number;
+  /** The tile of the sighting that Undo would remove. */
+  isLatest: boolean;
+  hasUnsavedSighting: boolean;
+  width: number;
+  onLog(speciesId: string, count: number): void;
+  onOpenCount(speciesId: string): void;
+}
+
+const ACCESSIBILITY_ACTIONS = [{ name: "longpress", label: "Enter a count" }];
+
+/** Memoised, so that a tap renders only the tiles that change. The callbacks must be stable. */
+export const QuickLogTile = memo(function QuickLogTile(props: QuickLogTileProps) {
+  const { species, todayCount, isLatest, hasUnsavedSighting, width, onLog, onOpenCount } = props;
+  const { hapticFeedback } = useServices();
+  const styles = useThemedStyles(createStyles);
+
+  function openCount() {
+    hapticFeedback.playPattern("light");
+    onOpenCount(species.id);
+  }
+
+  return (
+    <Touchable
+      testID="quick-log-tile"
+      aria-label={species.commonName}
+      aria-valuetext={joinParts(`${todayCount} today`, hasUnsavedSighting && "not saved")}
+      accessibilityActions={ACCESSIBILITY_ACTIONS}
+      haptic="medium"
+      onPress={() => onLog(species.id, 1)}
+      onLongPress={openCount}
+      onAccessibilityAction={openCount}
+      style={[styles.tile, { width }, isLatest && styles.latestTile, hasUnsavedSighting && styles.failedTile]}
+    >
+      <SpeciesImage isThumbnail speciesId={species.id} style={styles.image} />
+      <View style={styles.name}>
+        <AppText variant="chip" align="center">
+          {species.commonName}
+        </AppText>
+      </View>
+      <View style={styles.badges}>
+        {todayCount > 0 && (
+          <View style={styles.badge}>
+            <AppText variant="chip" color="onFill" isTabular>
+              {formatNumber(todayCount)}
+            </AppText>
+          </View>
+        )}
+        {hasUnsavedSighting && (
+          <View style={[styles.badge, styles.failureBadge]}>
+            <AppText variant="chip" color="onFill">
+              Not saved
+            </AppText>
+          </View>
+        )}
+      </View>
+    </Touchable>
+  );
+});
+
+const createStyles = ({ colors, elevation, isOutdoor, borderWidth }: Theme) => {
+  const imageRadius = RADII.card - (isOutdoor ? borderWidth : 0);
+  return StyleSheet.create({
+    tile: { borderRadius: RADII.card, backgroundColor: colors.card, ...elevation },
+    // An outline takes no space, so the grid does not move.
+    latestTile: { outlineWidth: 3, outlineStyle: "solid", outlineColor: colors.primary },
+    failedTile: { outlineWidth: 4, outlineStyle: "solid", outlineColor: colors.danger },
+    image: {
+      width: "100%",
+      aspectRatio: 1,
+      borderTopLeftRadius: imageRadius,
+      borderTopRightRadius: imageRadius,
+    },
+    name: { flexGrow: 1, minHeight: 44, justifyContent: "center", paddingHorizontal: 2, paddingVertical: 4 },
+    badges: { position: "absolute", top: 4, right: 4, alignItems: "flex-end", gap: 4 },
+    badge: {
+      minWidth: 26,
+      alignItems: "center",
+      paddingHorizontal: 7,
+      paddingVertical: 3,
+      borderRadius: RADII.round,
+      backgroundColor: colors.dark,
+    },
+    failureBadge: { backgroundColor: colors.dangerText },
+  });
+};

@@ -1,0 +1,35 @@
+import { skipFormSchema } from "../domain/Checklist/skipForm";
+import type { ChecklistEntry } from "../types/checklist";
+import { getActiveRecords, getGuideName, type ActionContext } from "./actionContext";
+import { beginRunEdit } from "./checklistActions";
+
+type ChecklistItemKey = Pick<ChecklistEntry, "runId" | "itemId">;
+
+async function saveEntry(
+  context: ActionContext,
+  { runId, itemId }: ChecklistItemKey,
+  fields: Pick<ChecklistEntry, "checked" | "checkedAt" | "skipReason">,
+): Promise<void> {
+  await beginRunEdit(context, runId);
+  await getActiveRecords(context).checklistEntries.saveRecords(() => [
+    { id: `${runId}:${itemId}`, runId, itemId, guideName: getGuideName(context), ...fields },
+  ]);
+}
+
+export function tickChecklistItem(context: ActionContext, itemKey: ChecklistItemKey): Promise<void> {
+  return saveEntry(context, itemKey, { checked: true, checkedAt: context.services.clock.getInstant() });
+}
+
+/** Rejects if `skipReason` is blank. */
+export async function skipChecklistItem(
+  context: ActionContext,
+  itemKey: ChecklistItemKey,
+  skipReason: string,
+): Promise<void> {
+  await saveEntry(context, itemKey, { checked: false, ...skipFormSchema.parse({ skipReason }) });
+}
+
+/** Removes the item's tick or skip reason. */
+export function clearChecklistItem(context: ActionContext, itemKey: ChecklistItemKey): Promise<void> {
+  return saveEntry(context, itemKey, { checked: false });
+}

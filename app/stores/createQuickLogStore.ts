@@ -1,0 +1,82 @@
+import { createStore } from "zustand/vanilla";
+
+import { SECOND_MS } from "../constants/units";
+import { getFreshPosition } from "../domain/Sightings/sightingPosition";
+import type { RecordContent } from "../types/record";
+import type { Sighting } from "../types/sighting";
+import { getActiveRecords, type ActionContext } from "./actionContext";
+import { getSightingAuthor } from "./sightingDraftActions";
+
+export type QuickSighting = RecordContent<Sighting> & { id: string };
+
+interface QuickLogState {
+  /** Saved in the last 5 seconds, oldest first. */
+  undoableSightings: readonly QuickSighting[];
+  /** Their write failed. They keep their time and position for a retry. */
+  unsavedSightings: readonly QuickSighting[];
+}
+
+const UNDO_TIMEOUT_MS = 5 * SECOND_MS;
+
+export type QuickLogStore = ReturnType<typeof createQuickLogStore>;
+
+/** The state of one visit to Quick Log. */
+export function createQuickLogStore(context: ActionContext) {
+  const { services, stores } = context;
+  const { voyageId, sightings } = getActiveRecords(context);
+  const store = createStore<QuickLogState>(() => ({ undoableSightings: [], unsavedSightings: [] }));
+
+  function appendSighting(listName: keyof QuickLogState, sighting: QuickSighting): void {
+    store.setState((state) => ({ [listName]: [...state[listName], sighting] }));
+  }
+
+  function removeSighting(listName: keyof QuickLogState, sighting: QuickSighting): void {
+    store.setState((state) => ({ [listName]: state[listName].filter(({ id }) => id !== sighting.id) }));
+  }
+
+  async function saveSighting(sighting: QuickSighting): Promise<void> {
+    await sightings.saveSighting(sighting.id, sighting);
+    appendSighting("undoableSightings", sighting);
+    setTimeout(() => removeSighting("undoableSightings", sighting), UNDO_TIMEOUT_MS);
+  }
+
+  return {
+    ...store,
+
+    /** Never waits for a fix and never rejects: a failed write adds the sighting to `unsavedSightings`. */
+    async logSighting(speciesId: string, count: number): Promise<void> {
+      const observedAt = services.clock.getInstant();
+      const sighting = {
+        id: services.cryptoProvider.createUuid(),
+        voyageId,
+        speciesId,
+        count,
+        observedAt,
+        photos: [],
+        ...getFreshPosition(stores.position.getState().latestFix, observedAt),
+        ...getSightingAuthor(stores),
+      };
+      try {
+        await saveSighting(sighting);
+      } catch {
+        services.hapticFeedback.playPattern("error");
+        appendSighting("unsavedSightings", sighting);
+      }
+    },
+
+    /** Rejects at the first failure. The remaining sightings stay in `unsavedSightings`. */
+    async retryUnsavedSightings(): Promise<void> {
+      for (const sighting of store.getState().unsavedSightings) {
+        await saveSighting(sighting);
+        removeSighting("unsavedSightings", sighting);
+      }
+    },
+
+    async undoLatestSighting(): Promise<void> {
+      const sighting = store.getState().undoableSightings.at(-1);
+      if (!sighting) return;
+      await sightings.deleteSighting(sighting.id, "guide");
+      removeSighting("undoableSightings", sighting);
+    },
+  };
+}
