@@ -2,6 +2,7 @@ import { z } from "zod";
 
 import { latitudeSchema, longitudeSchema } from "./position";
 import { roleSchema, syncFieldsSchema } from "./record";
+import type { Species } from "./species";
 import { instantSchema } from "./time";
 import { MAX_NAME_LENGTH } from "./voyage";
 
@@ -37,6 +38,15 @@ export const sightingSchema = syncFieldsSchema
   )
   .refine(({ lat, lon }) => (lat === undefined) === (lon === undefined), "lat and lon must be set together");
 export type Sighting = z.infer<typeof sightingSchema>;
+
+/** A sighting with the names under which it is exported. */
+export interface NamedSighting extends Sighting {
+  name: string;
+  /** Absent if the sighting matches no catalogue entry. */
+  group?: Species["group"];
+  /** Absent unless the sighting identifies one species. */
+  taxon?: Pick<Species, "scientificName" | "aphiaId" | "ebird">;
+}
 
 const sightingPositionSchema = z.object({
   lat: latitudeSchema,

@@ -35,6 +35,8 @@ export const speciesSchema = z.strictObject({
   alternateNames: z.array(z.string().min(1)),
   scientificName: z.string().min(1),
   scientificSynonyms: z.array(z.string().min(1)),
+  /** Several species that cannot be separated in the field. Exports omit `scientificName` and `aphiaId`. */
+  isSpeciesAggregate: z.boolean().optional(),
   group: z.enum(SPECIES_GROUPS),
   family: z.string().min(1),
   aphiaId: z.int().positive().optional(),

@@ -11,6 +11,11 @@ export function getSpeciesIds(sightings: readonly Sighting[]): Set<string> {
   return new Set(sightings.map(({ speciesId }) => speciesId).filter((speciesId) => speciesId !== undefined));
 }
 
+/** Earliest first. Ties break on the id, so that every device gets the same order. */
+export function compareByObservationTime(first: Sighting, second: Sighting): number {
+  return compareStrings(first.observedAt, second.observedAt) || compareStrings(first.id, second.id);
+}
+
 /** Groups by date in ship time. Days, and the sightings of each, are ordered latest first. */
 export function groupSightingsByDay(
   sightings: readonly Sighting[],
