@@ -1,12 +1,16 @@
 import { Card } from "../components/Common/Card";
 import { Screen } from "../components/Common/Screen";
 import { SectionTitle } from "../components/Common/SectionTitle";
+import { BookCard } from "../components/Journey/BookCard";
+import { OpenExportSection } from "../components/OpenData/OpenExportSection";
 import { ExportSection } from "../components/Sync/ExportSection";
 import { NoVoyageToExport } from "../components/Sync/NoVoyageToExport";
+import { useOwnSightings } from "../hooks/Sightings/useSightings";
 import { useActiveVoyage } from "../hooks/Voyage/useActiveVoyage";
 
 export function JourneyExportScreen() {
   const voyage = useActiveVoyage();
+  const ownSightings = useOwnSightings();
 
   if (!voyage) {
     return (
@@ -18,10 +22,17 @@ export function JourneyExportScreen() {
 
   return (
     <Screen title="Export journey" subtitle={voyage.name}>
+      <SectionTitle icon="book" title="Journey book" />
+      <BookCard voyage={voyage} />
       <SectionTitle icon="archive" title="Journey file" />
       <Card>
         <ExportSection key={voyage.id} kind="journey" />
       </Card>
+      <OpenExportSection
+        voyage={voyage}
+        sightings={ownSightings}
+        description="Your own sightings, for other apps and for science."
+      />
     </Screen>
   );
 }

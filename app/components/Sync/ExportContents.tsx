@@ -1,10 +1,6 @@
-import { StyleSheet, View } from "react-native";
-
 import type { ExportSummary } from "../../domain/Sync/summarizeExport";
 import { formatByteCount, formatNumber } from "../../utils/formatText";
-import { AppText } from "../Common/AppText";
-import { Icon, type IconName } from "../Common/Icon";
-import { Row } from "../Common/Row";
+import { ContentRow } from "./ContentRow";
 import { InsetList } from "./InsetList";
 import { CONTENT_LABELS } from "./syncLabels";
 
@@ -13,32 +9,6 @@ interface ExportContentsProps {
   photoCount: number;
   /** Null while it is being measured. */
   byteCount: number | null;
-}
-
-interface ContentRowProps {
-  icon: IconName;
-  label: string;
-  detail?: string | null;
-  value: string;
-}
-
-function ContentRow({ icon, label, detail, value }: ContentRowProps) {
-  return (
-    <Row accessible>
-      <Icon name={icon} size={18} />
-      <View style={styles.text}>
-        <AppText variant="bodyStrong">{label}</AppText>
-        {detail ? (
-          <AppText variant="caption" color="textSecondary">
-            {detail}
-          </AppText>
-        ) : null}
-      </View>
-      <AppText isTabular variant="cardTitle">
-        {value}
-      </AppText>
-    </Row>
-  );
 }
 
 export function ExportContents({ summary, photoCount, byteCount }: ExportContentsProps) {
@@ -63,7 +33,3 @@ export function ExportContents({ summary, photoCount, byteCount }: ExportContent
     </InsetList>
   );
 }
-
-const styles = StyleSheet.create({
-  text: { flex: 1 },
-});

@@ -11,6 +11,7 @@ import { ListCard } from "../Common/ListCard";
 import { ListRow } from "../Common/ListRow";
 import { ExportActions } from "./ExportActions";
 import { ExportContents } from "./ExportContents";
+import { OffVoyageBanner } from "./OffVoyageBanner";
 import { KIND_LABELS } from "./syncLabels";
 
 interface ExportSectionProps {
@@ -43,13 +44,7 @@ export function ExportSection({ kind }: ExportSectionProps) {
           message="The file will hold only the voyage's name, dates and ship time."
         />
       )}
-      {!isJourney && summary.offVoyagePositionCount > 0 && (
-        <Banner
-          icon="home"
-          title={`${formatCount(summary.offVoyagePositionCount, "sighting")} outside the voyage's dates`}
-          message="Sightings keep their positions. One logged at home would show where you live."
-        />
-      )}
+      {!isJourney && <OffVoyageBanner sightingCount={summary.offVoyagePositionCount} />}
       {!isJourney && photoCount > 0 && (
         <ListCard>
           <ListRow

@@ -1,6 +1,7 @@
 import { MAP_NOTICE } from "../../constants/messages";
 import type { CoastlineLevel } from "../../types/coastline";
 import type { MapColors, MapSite, ScreenPoint, Size } from "../../types/map";
+import type { Coordinates } from "../../types/position";
 import type { Units } from "../../types/settings";
 import type { TrackDay } from "../../types/track";
 import { escapeXml } from "../../utils/escapeXml";
@@ -20,6 +21,8 @@ export interface RouteSvgOptions extends Size {
   coastlineLevels: readonly CoastlineLevel[];
   trackDays: readonly TrackDay[];
   sites: readonly MapSite[];
+  /** The positions to fit; by default the track and `sites`. */
+  focus?: readonly Coordinates[];
   colors: MapColors;
   units: Units;
 }
@@ -54,7 +57,7 @@ function renderSite({ point, label }: SiteLayout, colors: MapColors): string {
 /** Returns a standalone SVG document that fits the track and `sites`, with a scale bar and the map's credit. */
 export function renderRouteSvg(options: RouteSvgOptions): string {
   const { width, height, coastlineLevels, trackDays, sites, colors, units } = options;
-  const camera = fitCamera([...getTrackCorners(trackDays), ...sites], options, FIT_OPTIONS);
+  const camera = fitCamera(options.focus ?? [...getTrackCorners(trackDays), ...sites], options, FIT_OPTIONS);
   const viewport = { ...camera, width, height };
   const scene = buildMapScene(viewport, coastlineLevels, trackDays);
   const layers = buildMapLayers(scene, { colors, graticulePath: buildGraticule(viewport).path });

@@ -1,0 +1,68 @@
+import type { ReactNode } from "react";
+import { StyleSheet, View } from "react-native";
+
+import { SPACING, TOUCH_TARGETS } from "../../constants/layout";
+import { joinParts } from "../../utils/formatText";
+import { AppText } from "../Common/AppText";
+import { Icon } from "../Common/Icon";
+import { Touchable } from "../Common/Touchable";
+
+interface ReportRowProps {
+  overline?: string;
+  title: string;
+  detail?: string;
+  /** A figure at the right. */
+  value?: string;
+  picture?: ReactNode;
+  onPress?(): void;
+}
+
+export function ReportRow({ overline, title, detail, value, picture, onPress }: ReportRowProps) {
+  const rowProps = { "aria-label": joinParts(title, value, overline, detail), style: styles.row };
+  const content = (
+    <>
+      {picture}
+      <View style={styles.text}>
+        {overline ? (
+          <AppText variant="chip" color="primaryText">
+            {overline}
+          </AppText>
+        ) : null}
+        <AppText variant="button">{title}</AppText>
+        {detail ? (
+          <AppText variant="secondary" color="textSecondary">
+            {detail}
+          </AppText>
+        ) : null}
+      </View>
+      {value ? (
+        <AppText isTabular variant="cardTitle">
+          {value}
+        </AppText>
+      ) : null}
+    </>
+  );
+
+  return onPress ? (
+    <Touchable {...rowProps} onPress={onPress}>
+      {content}
+      <Icon name="chevron-forward" size={18} color="placeholder" />
+    </Touchable>
+  ) : (
+    <View accessible {...rowProps}>
+      {content}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    minHeight: TOUCH_TARGETS.standard,
+    flexDirection: "row",
+    alignItems: "center",
+    gap: SPACING.gap,
+    paddingHorizontal: SPACING.card,
+    paddingVertical: 10,
+  },
+  text: { flex: 1, gap: 1 },
+});

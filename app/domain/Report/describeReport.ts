@@ -1,0 +1,110 @@
+import type { PersonCounts } from "../../types/checklist";
+import type { MapSite } from "../../types/map";
+import type { ReportActivity, ReportHeadcount, ReportModel, ReportVisit } from "../../types/reportModel";
+import type { Units } from "../../types/settings";
+import type { CalendarDate } from "../../types/time";
+import { indexById, sumValues } from "../../utils/collections";
+import { formatCount, formatNumber, joinParts, pluralize } from "../../utils/formatText";
+import { formatDistance, formatDistanceValue, UNIT_SYSTEMS } from "../Geo/formatGeo";
+import { formatDate } from "../Time/formatTime";
+import { toShipDate, toShipTime } from "../Time/shipTime";
+
+// The wording and the selections that the report's screen and its PDF share.
+
+export const EMPTY_SECTION_TEXT = "None recorded";
+
+export function formatReportDate(date: CalendarDate): string {
+  return formatDate(date, "EEE d MMM");
+}
+
+export function formatGenerationTime({ voyage: { utcOffsets }, generatedAt }: ReportModel): string {
+  const date = formatDate(toShipDate(utcOffsets, generatedAt), "d MMM yyyy");
+  return `Generated ${date}, ${toShipTime(utcOffsets, generatedAt)}`;
+}
+
+export function formatActivityTimes({ time, endTime }: Pick<ReportActivity, "time" | "endTime">): string {
+  return endTime ? `${time}–${endTime}` : time;
+}
+
+export function formatVisitTimes({ voyage }: ReportModel, { arrivedAt, departedAt }: ReportVisit): string {
+  return formatActivityTimes({
+    time: toShipTime(voyage.utcOffsets, arrivedAt),
+    endTime: departedAt && toShipTime(voyage.utcOffsets, departedAt),
+  });
+}
+
+/** The title, followed by the site unless the title already names it. */
+export function formatActivityTitle({ title, name }: ReportActivity): string {
+  return title.includes(name) ? title : joinParts(title, name);
+}
+
+/** "96 passengers, 6 staff and 2 crew". */
+function formatPersonCounts({ passengerCount, staffCount, crewCount }: PersonCounts): string {
+  const passengers = formatCount(passengerCount, "passenger");
+  return crewCount > 0
+    ? `${passengers}, ${staffCount} staff and ${crewCount} crew`
+    : `${passengers} and ${staffCount} staff`;
+}
+
+export function describeHeadcount({ landed, returned, isBalanced }: ReportHeadcount): string {
+  if (isBalanced) return `${formatPersonCounts(landed)}, all back`;
+  return `Out: ${formatPersonCounts(landed)}\nBack: ${formatPersonCounts(returned)}`;
+}
+
+export function listKeyFigures(report: ReportModel, units: Units): { value: string; label: string }[] {
+  const { totals, landings, checklists } = report;
+  const completedCount = checklists.filter(({ isCompleted }) => isCompleted).length;
+  return [
+    {
+      value: formatDistanceValue(totals.distanceM, units),
+      label: `${UNIT_SYSTEMS[units].distanceSymbol} sailed`,
+    },
+    { value: formatNumber(landings.length), label: pluralize(landings.length, "Landing") },
+    { value: `${completedCount} of ${checklists.length}`, label: "Checklists done" },
+    { value: formatNumber(totals.speciesCount), label: "Species" },
+    { value: formatNumber(totals.sightingCount), label: pluralize(totals.sightingCount, "Sighting") },
+    { value: formatNumber(totals.animalCount), label: pluralize(totals.animalCount, "Animal") },
+  ];
+}
+
+export function describeRoute({ route, totals }: ReportModel, units: Units): string {
+  const estimatedDayCount = route.filter(({ isPartlyEstimated }) => isPartlyEstimated).length;
+  const sentences = [
+    estimatedDayCount > 0 &&
+      `Dashed lines cross gaps in the recording, so the distance is partly estimated on ${formatCount(estimatedDayCount, "day")}.`,
+    totals.excludedDistanceM > 0 &&
+      `${formatDistance(totals.excludedDistanceM, units)} recorded outside the voyage's dates is not included.`,
+  ];
+  return sentences.filter(Boolean).join(" ");
+}
+
+export function describeChecks({ checklists }: ReportModel): string {
+  if (checklists.length === 0) return "";
+  const tickedCount = sumValues(checklists, (checklist) => checklist.tickedCount);
+  const skippedCount = sumValues(checklists, (checklist) => checklist.skippedCount);
+  return `${formatCount(tickedCount, "check")} ticked and ${formatNumber(skippedCount)} skipped.`;
+}
+
+export function describeDuplicates({ totals: { excludedDuplicateCount } }: ReportModel): string {
+  if (excludedDuplicateCount === 0) return "";
+  return `The totals exclude ${formatCount(excludedDuplicateCount, "duplicate sighting")}.`;
+}
+
+export function listCancellations({ schedule }: ReportModel) {
+  return schedule
+    .filter(({ status }) => status === "cancelled")
+    .map((activity) => ({ ...activity, reason: activity.cancellationReason || "No reason given" }));
+}
+
+export function listChecks({ checklists }: ReportModel) {
+  return checklists.flatMap((checklist) => checklist.checks.map((check) => ({ ...check, checklist })));
+}
+
+export function listSkippedChecks(report: ReportModel) {
+  return listChecks(report).filter(({ state }) => state === "skipped");
+}
+
+export function listVisitedSites(landings: readonly Pick<ReportActivity, "site">[]): MapSite[] {
+  const sites = landings.flatMap(({ site }) => (site ? { ...site, isVisited: true } : []));
+  return [...indexById(sites).values()];
+}

@@ -1,0 +1,55 @@
+import type { ReportActivity, ReportChecklist } from "../../types/reportModel";
+import { compareStrings, groupByKey, indexById } from "../../utils/collections";
+import { getRunStatus, type ChecklistRunStatus } from "../Checklist/getRunStatus";
+import { toShipDate } from "../Time/shipTime";
+import type { ReportRecords } from "./reportRecords";
+
+/** A checklist run with the place and time of its schedule item. */
+export interface LocatedRun extends ChecklistRunStatus, Pick<ReportChecklist, "date" | "time" | "name"> {
+  /** Absent if the schedule item was deleted. */
+  activity?: ReportActivity;
+}
+
+/** Earliest first. */
+export function locateRuns(records: ReportRecords, activities: readonly ReportActivity[]): LocatedRun[] {
+  const activitiesById = indexById(activities);
+  const entriesByRunId = groupByKey(records.checklistEntries, ({ runId }) => runId);
+  const headcountsByRunId = groupByKey(records.headcounts, ({ runId }) => runId);
+  const getSortKey = ({ date, time = "", run }: LocatedRun) => `${date} ${time} ${run.id}`;
+
+  return records.checklistRuns
+    .map((run): LocatedRun => {
+      const activity = activitiesById.get(run.scheduleItemId);
+      return {
+        ...getRunStatus(run, entriesByRunId.get(run.id) ?? [], headcountsByRunId.get(run.id) ?? []),
+        activity,
+        date: activity?.date ?? toShipDate(records.voyage.utcOffsets, run.createdAt),
+        time: activity?.time,
+        name: activity?.name ?? "Deleted landing",
+      };
+    })
+    .sort((first, second) => compareStrings(getSortKey(first), getSortKey(second)));
+}
+
+export function toReportChecklist(locatedRun: LocatedRun): ReportChecklist {
+  const { run, date, time, name, isCompleted, tickedCount, skippedCount, items } = locatedRun;
+  return {
+    id: run.id,
+    date,
+    time,
+    name,
+    isCompleted,
+    tickedCount,
+    skippedCount,
+    openCount: items.length - tickedCount - skippedCount,
+    checks: items.map(({ id, text, required, state, checkedAt, skipReason, guideName }) => ({
+      id,
+      text,
+      required,
+      state,
+      checkedAt,
+      skipReason,
+      guideName,
+    })),
+  };
+}
