@@ -63,8 +63,8 @@ export interface Theme {
   italicFontFamily: string;
   /** Separates a card from the page: a shadow, or outdoors a border. */
   elevation: ViewStyle;
-  /** Lifts a pin off the map. */
-  pinShadow?: string;
+  /** Lifts a pin or a control off a map or an image. */
+  floatingShadow?: string;
   /** Outlines a chip or an image outdoors. */
   outline: ViewStyle;
   borderWidth: number;
@@ -96,7 +96,7 @@ export const STANDARD_THEME: Theme = {
   typography: buildTypography(1, false),
   italicFontFamily: getFontFamily("italic"),
   elevation: { boxShadow: "0 2px 8px rgba(4, 3, 15, 0.08)" },
-  pinShadow: "0 1px 5px rgba(4, 3, 15, 0.35)",
+  floatingShadow: "0 1px 6px rgba(4, 3, 15, 0.26)",
   outline: {},
   borderWidth: 1,
 };

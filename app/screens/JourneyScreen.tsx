@@ -2,10 +2,8 @@ import { Button } from "../components/Common/Button";
 import { EmptyState } from "../components/Common/EmptyState";
 import { Screen } from "../components/Common/Screen";
 import { JourneyTimeline } from "../components/Journey/JourneyTimeline";
-import { formatDateRange } from "../domain/Time/formatTime";
 import { useActiveVoyage } from "../hooks/Voyage/useActiveVoyage";
 import type { ScreenProps } from "../types/navigation";
-import { joinParts } from "../utils/formatText";
 
 export function JourneyScreen({ navigation }: ScreenProps<"Journey">) {
   const voyage = useActiveVoyage();
@@ -25,7 +23,7 @@ export function JourneyScreen({ navigation }: ScreenProps<"Journey">) {
   }
 
   return (
-    <Screen title="Journey" subtitle={joinParts(voyage.name, formatDateRange(voyage))} isScrolling={false}>
+    <Screen title="Journey" subtitle={voyage.name} isScrolling={false}>
       <JourneyTimeline key={voyage.id} voyage={voyage} />
     </Screen>
   );

@@ -3,6 +3,7 @@ import { StyleSheet, View } from "react-native";
 import { Screen } from "../components/Common/Screen";
 import { InteractiveMap } from "../components/Map/InteractiveMap";
 import type { Theme } from "../constants/theme";
+import { useTheme } from "../contexts/ThemeContext";
 import { formatDistance } from "../domain/Geo/formatGeo";
 import { getDayDistanceM } from "../domain/Track/buildTrack";
 import { useLayoutSize } from "../hooks/Common/useLayoutSize";
@@ -15,13 +16,15 @@ import { joinParts } from "../utils/formatText";
 
 export function MapScreen({ route: { params } }: ScreenProps<"Map">) {
   const styles = useThemedStyles(createStyles);
+  const { isOutdoor } = useTheme();
   const track = useTrack();
   const units = useSetting("units");
   const todayDistanceM = getDayDistanceM(track, useShipTime().today);
   const { size, onLayout } = useLayoutSize();
   const subtitle = joinParts(
     track.distanceM > 0 ? `${formatDistance(track.distanceM, units)} sailed` : "Works without a signal",
-    todayDistanceM > 0 && `${formatDistance(todayDistanceM, units)} today`,
+    // Outdoors a second line would take too much of the map.
+    todayDistanceM > 0 && !isOutdoor && `${formatDistance(todayDistanceM, units)} today`,
   );
 
   return (

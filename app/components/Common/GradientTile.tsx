@@ -20,7 +20,7 @@ interface GradientTileProps {
 }
 
 /** The window width, per unit of text scale, below which a half-width tile stacks its icon over its text. */
-const MIN_INLINE_WIDTH = 385;
+const MIN_INLINE_WIDTHS = { half: 385, statistic: 355 };
 
 export function GradientTile({
   gradient,
@@ -34,7 +34,7 @@ export function GradientTile({
   const styles = useThemedStyles(createStyles);
   const { width, fontScale } = useWindowDimensions();
   const isWide = layout === "wide";
-  const isStacked = !isWide && width / (fontScale * theme.textScale) < MIN_INLINE_WIDTH;
+  const isStacked = !isWide && width / (fontScale * theme.textScale) < MIN_INLINE_WIDTHS[layout];
   const isFilled = isWide || !theme.isOutdoor;
   const color = isFilled ? "onFill" : "text";
   const tileStyle = [styles.tile, !isWide && styles.half, isStacked && styles.stacked];

@@ -42,5 +42,11 @@ const createStyles = (theme: Theme) =>
       justifyContent: "center",
     },
     disc: { backgroundColor: theme.colors.page, ...theme.outline },
-    floating: { width: "100%", height: "100%", backgroundColor: theme.colors.card, ...theme.elevation },
+    floating: {
+      width: "100%",
+      height: "100%",
+      backgroundColor: theme.colors.card,
+      ...theme.elevation,
+      boxShadow: theme.floatingShadow,
+    },
   });

@@ -3,6 +3,7 @@ import { useEffect, useMemo, useRef, useState } from "react";
 import { Keyboard, StyleSheet } from "react-native";
 
 import { SPACING } from "../../constants/layout";
+import { MAP_NOTICE } from "../../constants/messages";
 import type { JourneyDay } from "../../domain/Journey/buildJourney";
 import { formatDayTitle } from "../../domain/Journey/formatDayTitle";
 import { formatDate, formatDayHeading } from "../../domain/Time/formatTime";
@@ -93,6 +94,13 @@ export function JourneyTimeline({ voyage }: JourneyTimelineProps) {
           </>
         }
         ListHeaderComponentStyle={styles.header}
+        ListFooterComponent={
+          journey.southernmostLat === null ? null : (
+            <AppText variant="caption" color="textSecondary" align="center" style={styles.credit}>
+              {MAP_NOTICE}
+            </AppText>
+          )
+        }
         ListEmptyComponent={
           <EmptyState
             speciesId="wandering-albatross"
@@ -112,4 +120,5 @@ export function JourneyTimeline({ voyage }: JourneyTimelineProps) {
 const styles = StyleSheet.create({
   content: { paddingHorizontal: SPACING.gutter },
   header: { gap: SPACING.gutter, paddingTop: SPACING.gutter, paddingBottom: SPACING.section },
+  credit: { paddingTop: SPACING.gutter },
 });

@@ -1,12 +1,13 @@
 import { memo, useState } from "react";
-import { StyleSheet, View, type LayoutChangeEvent } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { GestureDetector } from "react-native-gesture-handler";
 
 import type { SightingPin } from "../../domain/Map/createPinIndex";
+import { useLayoutSize } from "../../hooks/Common/useLayoutSize";
 import { useMapContent } from "../../hooks/Map/useMapContent";
 import { useMapViewport } from "../../hooks/Map/useMapViewport";
 import { useOverlayLayout } from "../../hooks/Map/useOverlayLayout";
-import type { MapSelection, Rectangle, Size } from "../../types/map";
+import type { MapSelection, Size } from "../../types/map";
 import type { Sighting } from "../../types/sighting";
 import { SightingListModal } from "../Sightings/SightingListModal";
 import { LocationBanner } from "../Tracking/LocationBanner";
@@ -35,19 +36,20 @@ export const InteractiveMap = memo(function InteractiveMap({
   const [visibility, setVisibility] = useState({ sightings: true, sites: true });
   const [isLayersModalOpen, setIsLayersModalOpen] = useState(false);
   const [listedSightings, setListedSightings] = useState<Sighting[] | null>(null);
-  const [coveredBoxes, setCoveredBoxes] = useState<Record<string, Rectangle>>({});
-  const panelHeight = coveredBoxes.panel?.height ?? ESTIMATED_PANEL_HEIGHT;
+  const controls = useLayoutSize();
+  const panel = useLayoutSize();
+  const panelHeight = panel.size?.height ?? ESTIMATED_PANEL_HEIGHT;
 
   const content = useMapContent(selection);
   const { selectedSighting, selectedSite, getVoyagePositions } = content;
   const selectedPosition = selectedSighting ?? selectedSite;
   const map = useMapViewport({ size, panelHeight, selectedPosition, getVoyagePositions });
   const { liveCamera, drawnCamera } = map.camera;
-  const { layout, pinIndex } = useOverlayLayout(map.viewport, content, visibility, coveredBoxes);
-
-  function recordCoveredBox(name: "controls" | "panel", { nativeEvent }: LayoutChangeEvent) {
-    setCoveredBoxes((boxes) => ({ ...boxes, [name]: nativeEvent.layout }));
-  }
+  const { layout, pinIndex } = useOverlayLayout(map.viewport, content, {
+    visibility,
+    panelHeight,
+    controlsSize: controls.size,
+  });
 
   function openPin(pin: SightingPin) {
     const expansionZoom = pinIndex.getExpansionZoom(pin, size);
@@ -84,9 +86,9 @@ export const InteractiveMap = memo(function InteractiveMap({
         onFitVoyage={map.fitVoyage}
         onOpenLayers={() => setIsLayersModalOpen(true)}
         onZoom={map.changeZoom}
-        onLayout={(event) => recordCoveredBox("controls", event)}
+        onLayout={controls.onLayout}
       />
-      <MapPanel camera={drawnCamera} onLayout={(event) => recordCoveredBox("panel", event)}>
+      <MapPanel camera={drawnCamera} onLayout={panel.onLayout}>
         {selectedPosition ? (
           <SelectionCard
             selectedSighting={selectedSighting}

@@ -8,6 +8,8 @@ import type { Theme } from "../../constants/theme";
 import { useThemedStyles } from "../../hooks/Common/useThemedStyles";
 import type { Camera } from "../../types/map";
 import { AppText } from "../Common/AppText";
+import { Row } from "../Common/Row";
+import { LastFixChip } from "./LastFixChip";
 import { ScaleBar } from "./ScaleBar";
 
 interface MapPanelProps {
@@ -23,10 +25,19 @@ export function MapPanel({ camera, children, onLayout }: MapPanelProps) {
 
   return (
     <View onLayout={onLayout} style={[styles.panel, { paddingBottom: insets.bottom + 6 }]}>
-      <ScaleBar camera={camera} />
+      <Row style={styles.statusRow}>
+        <ScaleBar camera={camera} />
+        <LastFixChip />
+      </Row>
       {children}
       <View style={styles.notice}>
-        <AppText variant="caption" color="textSecondary" align="center" allowFontScaling={false}>
+        <AppText
+          variant="caption"
+          color="textSecondary"
+          align="center"
+          allowFontScaling={false}
+          style={styles.noticeText}
+        >
           {MAP_NOTICE}
         </AppText>
       </View>
@@ -45,6 +56,9 @@ const createStyles = (theme: Theme) =>
       paddingHorizontal: SPACING.gap,
       pointerEvents: "box-none",
     },
+    statusRow: { justifyContent: "space-between", pointerEvents: "none" },
+    // The credit keeps to one line in both themes.
+    noticeText: { fontSize: 12, lineHeight: 17 },
     notice: {
       alignSelf: "center",
       paddingHorizontal: 8,

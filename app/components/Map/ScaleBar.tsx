@@ -25,6 +25,6 @@ export function ScaleBar({ camera }: ScaleBarProps) {
 
 const createStyles = (theme: Theme) =>
   StyleSheet.create({
-    scale: { alignSelf: "flex-start", marginLeft: 4, pointerEvents: "none" },
+    scale: { marginLeft: 4 },
     bar: { height: 6, borderWidth: theme.isOutdoor ? 3 : 2, borderTopWidth: 0, borderColor: theme.map.label },
   });

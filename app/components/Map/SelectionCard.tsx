@@ -1,5 +1,6 @@
 import { StyleSheet, View } from "react-native";
 
+import { useTheme } from "../../contexts/ThemeContext";
 import { useAppNavigation } from "../../hooks/Common/useAppNavigation";
 import type { MapContent } from "../../hooks/Map/useMapContent";
 import { joinParts } from "../../utils/formatText";
@@ -18,10 +19,11 @@ export function SelectionCard({
   onClose,
 }: SelectionCardProps) {
   const navigation = useAppNavigation();
+  const { floatingShadow } = useTheme();
 
   return (
     <View style={styles.row}>
-      <Card isFlush style={styles.card}>
+      <Card isFlush style={[styles.card, { boxShadow: floatingShadow }]}>
         {sighting && (
           <SightingSummary
             sighting={sighting}

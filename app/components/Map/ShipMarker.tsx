@@ -2,7 +2,7 @@ import { StyleSheet, View } from "react-native";
 import type { SharedValue } from "react-native-reanimated";
 
 import { formatCoordinates } from "../../domain/Geo/formatGeo";
-import { getCourse } from "../../domain/Track/getCourse";
+import { getCourse } from "../../domain/Track/interpretFix";
 import { useLastKnownFix } from "../../hooks/Tracking/usePosition";
 import type { Camera, Size } from "../../types/map";
 import { MapAnchor } from "./MapAnchor";

@@ -38,8 +38,8 @@ export function SightingPinButton({ pin, isSelected, onPress }: SightingPinButto
       onPress={onPress}
       style={[styles.pin, isSelected && styles.selectedPin]}
     >
+      <View style={[styles.pointer, fill]} />
       <View style={[styles.ring, fill]}>
-        <View style={[styles.pointer, fill]} />
         <SightingThumbnail sighting={coverSighting} size={PIN_BOX.width - 2 * RING_WIDTH} isRound />
       </View>
       {isCluster && (
@@ -63,14 +63,15 @@ const createStyles = (theme: Theme) =>
   StyleSheet.create({
     pin: { width: PIN_BOX.width, height: PIN_BOX.height, transformOrigin: "bottom" },
     selectedPin: { transform: [{ scale: 1.2 }] },
-    ring: { padding: RING_WIDTH, borderRadius: RADII.round, boxShadow: theme.pinShadow },
+    ring: { padding: RING_WIDTH, borderRadius: RADII.round, boxShadow: theme.floatingShadow },
     pointer: {
       position: "absolute",
-      bottom: -6,
+      bottom: 4,
       alignSelf: "center",
       width: 18,
       height: 18,
       borderRadius: 2,
+      boxShadow: theme.floatingShadow,
       transform: [{ rotate: "45deg" }],
     },
     badge: {

@@ -1,14 +1,12 @@
+import { useTheme } from "../../contexts/ThemeContext";
 import { formatCoordinates, formatSpeed } from "../../domain/Geo/formatGeo";
-import { formatRecentTime } from "../../domain/Time/formatTime";
-import { getElapsedMs } from "../../domain/Time/instant";
-import { MAX_FIX_INTERVAL_MS } from "../../domain/Track/buildTrackSegments";
+import { isStaleFix } from "../../domain/Track/interpretFix";
 import { useAppNavigation } from "../../hooks/Common/useAppNavigation";
+import { useNow } from "../../hooks/Common/useNow";
 import { useSetting } from "../../hooks/Common/useSetting";
 import { useLastKnownFix, useLocationStatus } from "../../hooks/Tracking/usePosition";
 import { useActiveVoyage } from "../../hooks/Voyage/useActiveVoyage";
-import { useShipTime } from "../../hooks/Voyage/useShipTime";
 import { joinParts } from "../../utils/formatText";
-import { Banner } from "../Common/Banner";
 import { Card } from "../Common/Card";
 import { ListRow } from "../Common/ListRow";
 import { TrackingRow } from "../Tracking/TrackingRow";
@@ -20,36 +18,33 @@ export function TrackingCard() {
   const units = useSetting("units");
   const trackingEnabled = useSetting("trackingEnabled");
   const isLocationGranted = useLocationStatus() === "granted";
-  const { utcOffsets, now } = useShipTime();
-  const isStale = fix !== null && getElapsedMs(fix.recordedAt, now) >= MAX_FIX_INTERVAL_MS;
+  const { floatingShadow } = useTheme();
+  const now = useNow();
 
   function describePosition(): string {
-    if (fix)
+    if (fix) {
+      const speedKn = isStaleFix(fix, now) ? undefined : fix.speedKn;
       return joinParts(
         formatCoordinates(fix),
-        !isStale && fix.speedKn !== undefined && formatSpeed(fix.speedKn, units),
+        speedKn !== undefined && formatSpeed(speedKn, units).replace(" ", "\u00a0"),
       );
+    }
     if (!trackingEnabled) return "Switch on to draw the ship's route";
     return isLocationGranted ? "Waiting for a GPS position…" : "No position yet";
   }
 
   return (
-    <>
-      {isStale && (
-        <Banner icon="time" title={`Last fix ${formatRecentTime(utcOffsets, fix.recordedAt, now)}`} />
+    <Card isFlush style={{ boxShadow: floatingShadow }}>
+      {voyage ? (
+        <TrackingRow subtitle={describePosition()} />
+      ) : (
+        <ListRow
+          icon="boat"
+          title="Start a voyage"
+          subtitle="Your route will be drawn here"
+          onPress={() => navigation.navigate("VoyageSetup")}
+        />
       )}
-      <Card isFlush>
-        {voyage ? (
-          <TrackingRow subtitle={describePosition()} />
-        ) : (
-          <ListRow
-            icon="boat"
-            title="Start a voyage"
-            subtitle="Your route will be drawn here"
-            onPress={() => navigation.navigate("VoyageSetup")}
-          />
-        )}
-      </Card>
-    </>
+    </Card>
   );
 }

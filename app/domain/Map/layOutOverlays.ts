@@ -3,7 +3,7 @@ import type { Coordinates } from "../../types/position";
 import { moveBox, overlapsAny } from "./boxes";
 import { buildGraticule } from "./buildGraticule";
 import type { PinIndex } from "./createPinIndex";
-import { estimateLabelSize, layOutSites } from "./layOutSites";
+import { estimateLabelSize, getSiteBoxes, layOutSites } from "./layOutSites";
 import { addOverscan, projectPosition } from "./projection";
 
 /** A pin stands above its position, so that it hides neither the ship nor a site. */
@@ -31,6 +31,8 @@ export function layOutOverlays(viewport: Viewport, { sites, pinIndex, fontSize, 
     ...obstacles,
     ...pins.map((pin) => moveBox(PIN_BOX, projectPosition(viewport, pin))),
   ];
+  const siteLayouts = layOutSites(sites, viewport, fontSize, occupiedBoxes);
+  occupiedBoxes.push(...siteLayouts.flatMap(getSiteBoxes));
   const graticuleLabels: GraticuleLabel[] = [];
 
   function addGraticuleLabel(text: string, position: Partial<Coordinates>, origin: ScreenPoint) {
@@ -47,7 +49,7 @@ export function layOutOverlays(viewport: Viewport, { sites, pinIndex, fontSize, 
   for (const { label, degrees: lon } of meridians) {
     addGraticuleLabel(label, { lon }, { ...projectPosition(viewport, { lat: 0, lon }), y: 0 });
   }
-  return { pins, graticuleLabels, siteLayouts: layOutSites(sites, viewport, fontSize, occupiedBoxes) };
+  return { pins, siteLayouts, graticuleLabels };
 }
 
 export type OverlayLayout = ReturnType<typeof layOutOverlays>;

@@ -8,7 +8,7 @@ const MARKER_SIZE = 18;
 /** No other marker may lie in a square of this size around a marker, so no touch target covers another's centre. */
 const MARKER_CLEARANCE = 32;
 /** Distances from a marker's centre to its label. The second clears the ship when it lies at the site. */
-const LABEL_GAPS = [10, 17];
+const LABEL_GAPS = [11, 18];
 const MAX_LABEL_LENGTH = 26;
 /** Slightly above Inter's mean advance at label weights, as a fraction of the font size. */
 const CHARACTER_WIDTH_RATIO = 0.58;
@@ -55,9 +55,19 @@ function listLabelCandidates(name: string, fontSize: number): SiteLabel[] {
   ]);
 }
 
+function containsBox(size: Size, box: Rectangle): boolean {
+  return containsPoint(size, box) && containsPoint(size, { x: box.x + box.width, y: box.y + box.height });
+}
+
+/** Returns the screen area of a site's marker and label. */
+export function getSiteBoxes({ point, label }: SiteLayout): Rectangle[] {
+  const markerBox = createSquare(point, MARKER_SIZE);
+  return label ? [markerBox, moveBox(label.box, point)] : [markerBox];
+}
+
 /**
- * Chooses the sites to draw and a side for each label, in the order of `sites`. Markers do not overlap each other.
- * A label overlaps no marker, label or obstacle, and is omitted if no side is free.
+ * Chooses the sites to draw and a side for each label. A site that would overlap an earlier one of `sites`, or
+ * its label, is omitted. A label also avoids `obstacles`, and is omitted if no side is free.
  */
 export function layOutSites(
   sites: readonly MapSite[],
@@ -66,29 +76,17 @@ export function layOutSites(
   obstacles: readonly Rectangle[] = [],
 ): SiteLayout[] {
   const layouts: SiteLayout[] = [];
-  const occupiedBoxes: Rectangle[] = [];
+  const siteBoxes: Rectangle[] = [];
+  const isFree = (box: Rectangle) =>
+    containsBox(viewport, box) && !overlapsAny(box, siteBoxes) && !overlapsAny(box, obstacles);
+
   for (const site of sites) {
     const point = projectPosition(viewport, site);
-    if (!containsPoint(viewport, point) || overlapsAny(createSquare(point, MARKER_CLEARANCE), occupiedBoxes))
-      continue;
-    occupiedBoxes.push(createSquare(point, MARKER_SIZE));
-    layouts.push({ site, point });
+    if (!containsPoint(viewport, point)) continue;
+    if (overlapsAny(createSquare(point, MARKER_CLEARANCE), siteBoxes)) continue;
+    const label = listLabelCandidates(site.name, fontSize).find(({ box }) => isFree(moveBox(box, point)));
+    layouts.push({ site, point, label });
+    siteBoxes.push(...getSiteBoxes({ site, point, label }));
   }
-
-  occupiedBoxes.push(...obstacles);
-  return layouts.map(({ site, point }) => {
-    for (const label of listLabelCandidates(site.name, fontSize)) {
-      const box = moveBox(label.box, point);
-      const farCorner = { x: box.x + box.width, y: box.y + box.height };
-      if (
-        containsPoint(viewport, box) &&
-        containsPoint(viewport, farCorner) &&
-        !overlapsAny(box, occupiedBoxes)
-      ) {
-        occupiedBoxes.push(box);
-        return { site, point, label };
-      }
-    }
-    return { site, point };
-  });
+  return layouts;
 }

@@ -7,18 +7,25 @@ import { layOutOverlays } from "../../domain/Map/layOutOverlays";
 import { LABEL_FONT_SIZE } from "../../domain/Map/layOutSites";
 import { projectPosition } from "../../domain/Map/projection";
 import { getEndPosition } from "../../domain/Track/buildTrack";
-import type { MapLayerVisibility, Rectangle, Viewport } from "../../types/map";
+import type { MapLayerVisibility, Size, Viewport } from "../../types/map";
 import type { MapContent } from "./useMapContent";
 
 const SHIP_SIZE = 30;
 const EMPTY_PIN_INDEX = createPinIndex([]);
 
-/** Places pins and labels. Labels avoid the ship and `coveredBoxes`, the frames of the controls and cards. */
+interface OverlayOptions {
+  visibility: MapLayerVisibility;
+  /** The height of the cards at the bottom. */
+  panelHeight: number;
+  /** The size of the buttons at the top right. */
+  controlsSize: Size | null;
+}
+
+/** Places pins and labels. Labels avoid the ship, the controls and the cards. */
 export function useOverlayLayout(
   viewport: Viewport,
   { sightings, sites, trackDays }: MapContent,
-  visibility: MapLayerVisibility,
-  coveredBoxes: Record<string, Rectangle>,
+  { visibility, panelHeight, controlsSize }: OverlayOptions,
 ) {
   const fontSize = LABEL_FONT_SIZE * useTheme().textScale;
   // Clustering thousands of sightings is slow, so the map first appears without pins.
@@ -26,7 +33,9 @@ export function useOverlayLayout(
   const pinIndex = useMemo(() => createPinIndex(deferredSightings), [deferredSightings]);
 
   const layout = useMemo(() => {
-    const obstacles = Object.values(coveredBoxes);
+    const { width, height } = viewport;
+    const obstacles = [{ x: 0, y: height - panelHeight, width, height: panelHeight }];
+    if (controlsSize) obstacles.push({ x: width - controlsSize.width, y: 0, ...controlsSize });
     const shipPosition = getEndPosition(trackDays);
     if (shipPosition) obstacles.push(createSquare(projectPosition(viewport, shipPosition), SHIP_SIZE));
     return layOutOverlays(viewport, {
@@ -35,7 +44,7 @@ export function useOverlayLayout(
       fontSize,
       obstacles,
     });
-  }, [viewport, sites, trackDays, pinIndex, visibility, coveredBoxes, fontSize]);
+  }, [viewport, sites, trackDays, pinIndex, visibility, panelHeight, controlsSize, fontSize]);
 
   return { layout, pinIndex };
 }

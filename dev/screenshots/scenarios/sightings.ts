@@ -1,17 +1,6 @@
-import path from "node:path";
-
-import type { AppDriver } from "../../automation/appDriver";
+import { fillSightingForm } from "../fillSightingForm";
 import { buildLongText } from "../longText";
 import type { Scenario } from "../scenario";
-
-const PHOTO_PATH = path.join(__dirname, "../../../assets/images/hero.webp");
-
-async function fillSightingForm(app: AppDriver): Promise<void> {
-  await app.pressControls("Species", /^Chinstrap Penguin/, "Log sighting");
-  await app.fillField("Count", "12");
-  await app.chooseFiles("Library", [PHOTO_PATH, PHOTO_PATH]);
-  await app.findControl("Remove photo 2").waitFor();
-}
 
 export const scenarios: Scenario[] = [
   { name: "sighting-form-filled", initialData: "sampleVoyage", runSteps: fillSightingForm },
