@@ -84,6 +84,7 @@ export function emitFix({ services }, overrides = {}) {
 }
 
 export async function openGuideDashboard(device) {
-  await runAndFlush(() => device.stores.guide.setPin(TEST_GUIDE_PIN));
+  const { getState, setPin, unlockWithPin } = device.stores.guide;
+  await runAndFlush(() => (getState().hasPin ? unlockWithPin(TEST_GUIDE_PIN) : setPin(TEST_GUIDE_PIN)));
   await pressControls("Guide");
 }

@@ -4,6 +4,7 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 
 import { SPACING } from "../../constants/layout";
 import { SECOND_MS } from "../../constants/units";
+import { useStores } from "../../contexts/AppContext";
 import {
   OverlayContext,
   type Confirmation,
@@ -29,6 +30,7 @@ const TOAST_DURATION_MS = 4 * SECOND_MS;
 const TOAST_BOTTOM_OFFSET = 96;
 
 export function OverlayProvider({ children }: OverlayProviderProps) {
+  const { guide } = useStores();
   const insets = useSafeAreaInsets();
   const [pending, setPending] = useState<PendingConfirmation | null>(null);
   const [toast, setToast] = useState<ToastContent | null>(null);
@@ -51,6 +53,13 @@ export function OverlayProvider({ children }: OverlayProviderProps) {
 
   // A dialog that is replaced before it is answered counts as cancelled.
   useEffect(() => () => pending?.resolve(false), [pending]);
+
+  // Otherwise a dialog could confirm a guide's action after guide mode has locked.
+  useEffect(() => {
+    return guide.subscribe((state, previousState) => {
+      if (previousState.isUnlocked && !state.isUnlocked) setPending(null);
+    });
+  }, [guide]);
 
   useEffect(() => {
     if (!toast) return;
