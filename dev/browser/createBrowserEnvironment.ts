@@ -23,7 +23,18 @@ function createBrowserClock(): Clock {
   return clock;
 }
 
+/**
+ * In a browser the navigator hides a covered screen with `display: none`. A FlashList there measures its rows as
+ * empty and renders thousands of them. This keeps the layout, as a phone does.
+ */
+function keepCoveredScreenLayout(): void {
+  const style = document.createElement("style");
+  style.textContent = '[aria-hidden="true"][style*="display: none"] { display: flex !important; visibility: hidden; }';
+  document.head.append(style);
+}
+
 export function createBrowserEnvironment(): DevEnvironment {
+  keepCoveredScreenLayout();
   const fileStorage = createBrowserFileStorage();
   const fakeServices = createFakeServices(fileStorage);
   const services: DeviceServices = {
