@@ -74,9 +74,7 @@ function renderPhotos(book: BookContent, day: JourneyDay): HtmlContent {
       (row) => html`<div class="unbroken"><div class="photos columns">${row}</div></div>`,
     ),
     omittedCount > 0 &&
-      html`<p class="secondary italic">
-        ${formatCount(omittedCount, "more photo")} from this day not printed
-      </p>`,
+      html`<p class="secondary italic">${formatCount(omittedCount, "photo")} from this day not printed</p>`,
   ];
 }
 

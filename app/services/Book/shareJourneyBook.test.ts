@@ -1,0 +1,94 @@
+import { addSightings, MARKUP_NOTE } from "../../../tests/helpers/reportRecords";
+import { readSharedText } from "../../../tests/helpers/sharedFiles";
+import { startDeviceWithVoyage } from "../../../tests/helpers/testDevice";
+import { buildJourney } from "../../domain/Journey/buildJourney";
+import { EMPTY_TRACK } from "../../domain/Track/buildTrack";
+import { TaskCancelledError, UNOBSERVED_TASK } from "../Files/taskControl";
+import { storePhoto } from "../Photos/photoFiles";
+import { shareJourneyBook } from "./shareJourneyBook";
+
+const GENTOO_THUMBNAIL = 2;
+
+async function startWithPhoto(voyageOverrides = {}, sightingOverrides = {}) {
+  const device = await startDeviceWithVoyage(voyageOverrides);
+  const photoName = await storePhoto(device.services, device.voyage.id, "picker://photo.heic");
+  await addSightings(device, { photos: [photoName], ...sightingOverrides });
+  return device;
+}
+
+async function exportBook(device, { diaryText = "", task = UNOBSERVED_TASK } = {}) {
+  const { voyage, records, services } = device;
+  const sightings = records.sightings.getState().records;
+  const diaryNotes = [{ date: "2027-01-06", text: diaryText }];
+  const journey = buildJourney(
+    { voyage, sightings, diaryNotes, track: EMPTY_TRACK, landings: [] },
+    voyage.endDate,
+  );
+  const speciesImages = new Map([["gentoo-penguin", { thumbnail: GENTOO_THUMBNAIL }]]);
+  await shareJourneyBook(
+    services,
+    { voyage, journey, sites: [], units: "nautical", coverAsset: 1, speciesImages },
+    task,
+  );
+  return readSharedText(device);
+}
+
+/** The fakes write text in place of image data. */
+function decodeImages(bookHtml, imageType) {
+  return [...bookHtml.matchAll(new RegExp(`image/${imageType};base64,([^"]*)`, "g"))].map(([, data]) =>
+    atob(data),
+  );
+}
+
+describe("shareJourneyBook", () => {
+  it("prints the days that have a record, in order", async () => {
+    const bookHtml = await exportBook(await startWithPhoto(), { diaryText: "Rough seas" });
+
+    expect(bookHtml.match(/Day \d+|Rough seas/g)).toEqual(["Day 2", "Rough seas", "Day 5"]);
+  });
+
+  it("embeds a photo scaled to 900 px", async () => {
+    expect(decodeImages(await exportBook(await startWithPhoto()), "jpeg")).toEqual([
+      expect.stringMatching(/\.jpg at 900 px$/),
+    ]);
+  });
+
+  it("illustrates the species list", async () => {
+    const [, speciesList] = (await exportBook(await startWithPhoto())).split("1 species seen");
+
+    expect(decodeImages(speciesList, "webp")).toEqual([String(GENTOO_THUMBNAIL)]);
+  });
+
+  it("turns no user text into markup (R2)", async () => {
+    const unidentified = { speciesId: undefined, unknownDescription: MARKUP_NOTE, note: MARKUP_NOTE };
+    const device = await startWithPhoto({ name: MARKUP_NOTE, shipName: MARKUP_NOTE }, unidentified);
+
+    expect(await exportBook(device, { diaryText: MARKUP_NOTE })).not.toContain("<b>");
+  });
+
+  it("says that a photo that cannot be scaled is not printed", async () => {
+    const device = await startWithPhoto();
+    device.services.imageResizer.resizeToJpeg = () => Promise.reject(new Error("Invalid image"));
+
+    expect(await exportBook(device)).toContain("1 photo");
+  });
+
+  it("leaves only the book in the cache", async () => {
+    const device = await startWithPhoto();
+
+    await exportBook(device);
+
+    expect([...device.services.disk.files.keys()].filter((path) => path.startsWith("cache/"))).toEqual([
+      "cache/temporary/exports/Antarctic-Peninsula-journey-book.pdf",
+    ]);
+  });
+
+  it("shares nothing when cancelled", async () => {
+    const device = await startWithPhoto();
+    const task = { ...UNOBSERVED_TASK, isCancelled: () => true };
+
+    await expect(exportBook(device, { task })).rejects.toThrow(TaskCancelledError);
+
+    expect(device.services.fileSharer.sharedFiles).toEqual([]);
+  });
+});
