@@ -7,9 +7,9 @@ import { buildJourney } from "../../app/domain/Journey/buildJourney";
 import { toShipDate } from "../../app/domain/Time/shipTime";
 import type { PositionFix } from "../../app/types/position";
 import { compareStrings } from "../../app/utils/collections";
+import { readCsvRows } from "../../scripts/csv/readCsvRows";
 import { importFile } from "./importFile";
 import type { ReplayOptions } from "./parseReplayOptions";
-import { readCsvRows, type ReportRejection } from "./readCsvRows";
 import { startDevice, type ReplayDevice } from "./replayDevice";
 import { sightingRowSchema, trackRowSchema, type SightingRow } from "./rowSchemas";
 import { toSightingContent } from "./toSightingContent";
@@ -83,11 +83,12 @@ function readFigures({ stores }: ReplayDevice) {
 /** Records the CSV files and applies the imports, restarts on the same files, and returns the Journey's figures. */
 export async function replayVoyage(
   { trackPath, sightingsPath, offsetMinutes, importPaths, outputDirectory }: ReplayOptions,
-  reportRejection: ReportRejection,
+  reportRejection: (message: string) => void,
 ) {
-  const fixes = trackPath === undefined ? [] : readCsvRows(trackPath, trackRowSchema, reportRejection);
+  const skipRow = (rowLabel: string, reason: string) => reportRejection(`${rowLabel} skipped: ${reason}`);
+  const fixes = trackPath === undefined ? [] : readCsvRows(trackPath, trackRowSchema, skipRow);
   const sightingRows =
-    sightingsPath === undefined ? [] : readCsvRows(sightingsPath, sightingRowSchema, reportRejection);
+    sightingsPath === undefined ? [] : readCsvRows(sightingsPath, sightingRowSchema, skipRow);
   const directory = mkdtempSync(path.join(tmpdir(), "iceblink-replay-"));
   try {
     const isImportOnly = importPaths.length > 0 && fixes.length + sightingRows.length === 0;

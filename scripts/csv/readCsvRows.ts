@@ -3,8 +3,6 @@ import { readFileSync } from "node:fs";
 import Papa from "papaparse";
 import type { z } from "zod";
 
-export type ReportRejection = (message: string) => void;
-
 const DELIMITERS = [",", ";", "\t", "|"];
 
 function normalizeHeading(heading: string): string {
@@ -40,7 +38,7 @@ function parseTable(filePath: string, requiredColumns: readonly string[]) {
 export function readCsvRows<Schema extends z.ZodObject<Record<string, z.ZodType>>>(
   filePath: string,
   schema: Schema,
-  reportRejection: ReportRejection,
+  onInvalidRow: (rowLabel: string, reason: string) => void,
 ): z.output<Schema>[] {
   const columns = Object.keys(schema.shape);
   const requiredColumns = columns.filter((column) => !schema.shape[column]?.safeParse(undefined).success);
@@ -51,7 +49,7 @@ export function readCsvRows<Schema extends z.ZodObject<Record<string, z.ZodType>
     const cellCount = row.findLastIndex((cell) => cell.trim() !== "") + 1;
     if (rowIndex <= headerIndex || cellCount === 0) return [];
     const rejectRow = (reason: string) => {
-      reportRejection(`${filePath} row ${rowIndex + 1} skipped: ${reason}`);
+      onInvalidRow(`${filePath} row ${rowIndex + 1}`, reason);
       return [];
     };
     if (cellCount > headings.length) return rejectRow(`${cellCount} cells under ${headings.length} columns`);
