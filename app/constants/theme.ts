@@ -1,5 +1,6 @@
 import type { TextStyle, ViewStyle } from "react-native";
 
+import type { BodyColor } from "../types/identification";
 import type { MapColors } from "../types/map";
 import { buildTypography, getFontFamily, type TextVariant } from "./typography";
 
@@ -43,6 +44,20 @@ const STANDARD_MAP_COLORS: MapColors = {
   label: STANDARD_COLORS.dark,
   minorLabel: "#3f6685",
   labelOutline: WHITE,
+};
+
+/** These depict animals, so both themes share them. */
+export const BODY_COLOR_SWATCHES: Record<BodyColor, string> = {
+  black: "#17181d",
+  white: WHITE,
+  grey: "#98a1ab",
+  brown: "#6f4b30",
+  cream: "#e6d3ab",
+  yellow: "#f7cd2e",
+  orange: "#f0841f",
+  red: "#d6394a",
+  blue: "#5b8fd0",
+  green: "#5c9440",
 };
 
 export type ColorName = keyof typeof STANDARD_COLORS;

@@ -1,6 +1,20 @@
-import type { BodyColor, KindQuestions, SpeciesKind } from "../types/identification";
+import type {
+  BodyColor,
+  IdentificationAnswers,
+  KindQuestions,
+  QuestionId,
+  SpeciesKind,
+} from "../types/identification";
 
 export const MAX_COLOR_COUNT = 3;
+
+/** `topic` completes phrases such as "Any size" and "Different size". */
+export const QUESTION_TEXTS: Record<QuestionId, { title: string; hint: string; topic: string }> = {
+  kind: { title: "What kind was it?", hint: "The pictures are only examples.", topic: "kind" },
+  size: { title: "How big was it?", hint: "A rough guess is good enough.", topic: "size" },
+  colors: { title: "What were its main colours?", hint: `Choose up to ${MAX_COLOR_COUNT}.`, topic: "colour" },
+  feature: { title: "What stood out most?", hint: "Choose the one you are surest of.", topic: "feature" },
+};
 
 export const COLOR_LABELS: Record<BodyColor, string> = {
   black: "Black",
@@ -141,3 +155,19 @@ export const KIND_QUESTIONS: Record<SpeciesKind, KindQuestions> = {
     ],
   },
 };
+
+/** Returns each answer in the words of its option, in question order. A skipped answer is undefined. */
+export function getAnswerLabels({
+  kind,
+  size,
+  colors = [],
+  feature,
+}: IdentificationAnswers): Record<QuestionId, string | undefined> {
+  const questions = kind && KIND_QUESTIONS[kind];
+  return {
+    kind: questions?.label,
+    size: questions?.sizes.find(({ value }) => value === size)?.label,
+    colors: colors.map((color) => COLOR_LABELS[color]).join(", ") || undefined,
+    feature: questions?.features.find(({ value }) => value === feature)?.label,
+  };
+}

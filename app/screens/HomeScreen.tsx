@@ -4,6 +4,7 @@ import { Button } from "../components/Common/Button";
 import { EntryAnimation } from "../components/Common/EntryAnimation";
 import { HeroSection } from "../components/Home/HeroSection";
 import { HomeHeader } from "../components/Home/HomeHeader";
+import { LikelyHereSection } from "../components/Home/LikelyHereSection";
 import { OnBoardSection } from "../components/Home/OnBoardSection";
 import { PositionCard } from "../components/Home/PositionCard";
 import { RecoveryBanner } from "../components/Home/RecoveryBanner";
@@ -49,6 +50,7 @@ export function HomeScreen({ navigation }: ScreenProps<"Home">) {
             </>
           )}
           <TilesSection />
+          <LikelyHereSection />
           <OnBoardSection />
         </EntryAnimation>
       </ScrollView>

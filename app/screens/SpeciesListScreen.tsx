@@ -4,6 +4,7 @@ import { StyleSheet, View } from "react-native";
 
 import { Button } from "../components/Common/Button";
 import { EmptyState } from "../components/Common/EmptyState";
+import { GradientTile } from "../components/Common/GradientTile";
 import { OptionPills } from "../components/Common/OptionPills";
 import { Screen } from "../components/Common/Screen";
 import { SearchField } from "../components/Common/SearchField";
@@ -14,26 +15,34 @@ import { searchSpecies } from "../content/searchSpecies";
 import { SPECIES_CATALOG } from "../content/speciesCatalog";
 import { useBottomPadding } from "../hooks/Common/useBottomPadding";
 import { useSeenSpeciesIds } from "../hooks/Sightings/useSightings";
+import { useLikelySpecies } from "../hooks/Species/useLikelySpecies";
 import type { ScreenProps } from "../types/navigation";
 import { SPECIES_GROUPS, type Species, type SpeciesGroup } from "../types/species";
 
-const GROUP_OPTIONS = [
-  { value: null, label: "All" },
-  ...SPECIES_GROUPS.map((group) => ({ value: group, label: SPECIES_GROUP_LABELS[group].plural })),
-];
+type SpeciesFilter = SpeciesGroup | "all" | "likely";
+
+const GROUP_OPTIONS = SPECIES_GROUPS.map((group) => ({
+  value: group,
+  label: SPECIES_GROUP_LABELS[group].plural,
+}));
 const CELL_PADDING = SPACING.gap / 2;
 
-export function SpeciesListScreen({ navigation }: ScreenProps<"SpeciesList">) {
+export function SpeciesListScreen({ navigation, route }: ScreenProps<"SpeciesList">) {
   const seenSpeciesIds = useSeenSpeciesIds();
   const bottomPadding = useBottomPadding();
   const listRef = useRef<FlashListRef<Species>>(null);
   const [query, setQuery] = useState("");
-  const [group, setGroup] = useState<SpeciesGroup | null>(null);
-  const matches = searchSpecies(query).filter((species) => group === null || species.group === group);
+  const [filter, setFilter] = useState<SpeciesFilter>(route.params?.filter ?? "all");
+  const { title: likelyTitle, likelySpecies } = useLikelySpecies();
+  const searchMatches = searchSpecies(query);
+  const matches =
+    filter === "likely"
+      ? likelySpecies.filter((species) => searchMatches.includes(species))
+      : searchMatches.filter((species) => filter === "all" || species.group === filter);
 
   useEffect(() => {
     listRef.current?.scrollToTop();
-  }, [query, group]);
+  }, [query, filter]);
 
   return (
     <Screen
@@ -53,7 +62,11 @@ export function SpeciesListScreen({ navigation }: ScreenProps<"SpeciesList">) {
           onChangeText={setQuery}
         />
       </View>
-      <OptionPills options={GROUP_OPTIONS} value={group} onChange={setGroup} />
+      <OptionPills<SpeciesFilter>
+        options={[{ value: "all", label: "All" }, { value: "likely", label: likelyTitle }, ...GROUP_OPTIONS]}
+        value={filter}
+        onChange={setFilter}
+      />
       <FlashList
         ref={listRef}
         testID="species-list"
@@ -68,8 +81,22 @@ export function SpeciesListScreen({ navigation }: ScreenProps<"SpeciesList">) {
             <SpeciesCard species={item} isSeen={seenSpeciesIds.has(item.id)} style={styles.card} />
           </View>
         )}
+        ListHeaderComponent={
+          query === "" ? (
+            <View style={styles.fullWidthCell}>
+              <GradientTile
+                layout="wide"
+                gradient="indigo"
+                icon="sparkles"
+                title="What did I see?"
+                subtitle="Name it in four quick questions"
+                onPress={() => navigation.navigate("Identify")}
+              />
+            </View>
+          ) : null
+        }
         ListEmptyComponent={
-          <View style={styles.empty}>
+          <View style={styles.fullWidthCell}>
             <EmptyState
               speciesId="snow-petrel"
               title="No species match"
@@ -93,5 +120,5 @@ const styles = StyleSheet.create({
   list: { paddingHorizontal: SPACING.gutter - CELL_PADDING },
   cell: { flex: 1, padding: CELL_PADDING },
   card: { flex: 1 },
-  empty: { padding: CELL_PADDING },
+  fullWidthCell: { padding: CELL_PADDING },
 });

@@ -1,3 +1,6 @@
+import type { LandingSite } from "./landingSite";
+import type { Species, SpeciesRegion } from "./species";
+
 export const SPECIES_KINDS = ["penguin", "bird", "seal", "whale", "fish", "invertebrate", "plant"] as const;
 /** What a newcomer would call the species. Unlike `SpeciesGroup`, "bird" includes ducks and land birds. */
 export type SpeciesKind = (typeof SPECIES_KINDS)[number];
@@ -88,4 +91,31 @@ export interface KindQuestions {
   label: string;
   sizes: AnswerOption<SizeClass>[];
   features: AnswerOption<FeatureId>[];
+}
+
+export type QuestionId = keyof IdentificationAnswers;
+
+export interface SpeciesTraits {
+  kind: SpeciesKind;
+  /** More than one where the species spans a class boundary. */
+  sizes: SizeClass[];
+  /** The colours that an observer is expected to name. */
+  mainColors: BodyColor[];
+  /** Colours of small parts, of the other sex or young, or in other light. */
+  minorColors: BodyColor[];
+  features: FeatureId[];
+}
+
+export type IdentifiableSpecies = Species & { traits: SpeciesTraits };
+
+/** Where the observer is. Both fields are absent without a position. */
+export interface Locality {
+  region?: SpeciesRegion;
+  site?: Pick<LandingSite, "name" | "breedingSpeciesIds">;
+}
+
+export interface SpeciesMatch {
+  species: Species;
+  /** The questions whose answers the species does not fit. */
+  mismatches: QuestionId[];
 }

@@ -2,18 +2,26 @@ import type { NativeStackScreenProps } from "@react-navigation/native-stack";
 
 import type { CalendarDate } from "./time";
 
+interface SightingPrefill {
+  speciesId?: string;
+  /** Starts a new sighting as Unknown, with this description. */
+  unknownDescription?: string;
+}
+
+export type SightingFormParams = SightingPrefill & { sightingId?: string };
+
 export type RootStackParamList = {
   Home: undefined;
   /** Edits `voyageId`, or creates a voyage and then opens the Sighting Form with `nextSighting`. */
-  VoyageSetup: { voyageId?: string; nextSighting?: { speciesId?: string } } | undefined;
+  VoyageSetup: { voyageId?: string; nextSighting?: SightingPrefill } | undefined;
   Settings: undefined;
   About: undefined;
   Map: { sightingId?: string; siteId?: string } | undefined;
-  SpeciesList: undefined;
+  SpeciesList: { filter: "likely" } | undefined;
   SpeciesDetail: { speciesId: string };
   Gallery: { speciesId?: string; sightingId?: string; initialIndex: number };
   Identify: undefined;
-  SightingForm: { speciesId?: string; sightingId?: string } | undefined;
+  SightingForm: SightingFormParams | undefined;
   SightingDetail: { sightingId: string };
   MySightings: undefined;
   Journey: undefined;

@@ -9,6 +9,8 @@ import { Touchable } from "./Touchable";
 
 interface ButtonProps {
   label: string;
+  /** The accessible name, where `label` alone is ambiguous. */
+  accessibleLabel?: string;
   variant?: "filled" | "outlined" | "neutral" | "danger" | "dangerOutlined";
   icon?: IconName;
   isDisabled?: boolean;
@@ -26,12 +28,21 @@ const VARIANT_COLORS = {
   disabled: { background: "control", border: "divider", content: "textSecondary" },
 } satisfies Record<string, Record<string, ColorName>>;
 
-export function Button({ label, variant = "filled", icon, isDisabled, isBusy, style, onPress }: ButtonProps) {
+export function Button({
+  label,
+  accessibleLabel,
+  variant = "filled",
+  icon,
+  isDisabled,
+  isBusy,
+  style,
+  onPress,
+}: ButtonProps) {
   const { colors, borderWidth } = useTheme();
   const { background, border, content } = VARIANT_COLORS[isDisabled ? "disabled" : variant];
   return (
     <Touchable
-      aria-label={label}
+      aria-label={accessibleLabel ?? label}
       aria-busy={isBusy}
       disabled={isDisabled || isBusy}
       haptic={variant === "filled" ? "medium" : "light"}

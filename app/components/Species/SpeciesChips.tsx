@@ -1,5 +1,6 @@
 import { SPECIES_GROUP_LABELS } from "../../constants/speciesGroups";
 import type { Tone } from "../../constants/theme";
+import { useLikelySpecies } from "../../hooks/Species/useLikelySpecies";
 import type { Species } from "../../types/species";
 import { Chip } from "../Common/Chip";
 import { Row } from "../Common/Row";
@@ -20,10 +21,13 @@ const STATUS_TONES: Record<NonNullable<Species["status"]>, Tone> = {
 };
 
 export function SpeciesChips({ species, isSeen }: SpeciesChipsProps) {
+  const { likelySpecies, locality } = useLikelySpecies();
+  const isLikelyHere = locality.region !== undefined && likelySpecies.includes(species);
   return (
     <Row gap={6} isWrapping>
       <Chip label={SPECIES_GROUP_LABELS[species.group].singular} />
       {species.status && <Chip label={species.status} tone={STATUS_TONES[species.status]} />}
+      {isLikelyHere && <Chip label="Likely here" tone="secondary" />}
       {isSeen && <Chip label="Seen" icon="checkmark-circle" tone="secondary" />}
     </Row>
   );

@@ -11,10 +11,12 @@ interface SpeciesImageProps {
   speciesId: string | undefined;
   /** Uses the square crop, which reads better at small sizes. */
   isThumbnail?: boolean;
+  /** Shrinks the subject within the frame, to compare sizes. */
+  scale?: number;
   style: StyleProp<ViewStyle>;
 }
 
-export function SpeciesImage({ speciesId, isThumbnail, style }: SpeciesImageProps) {
+export function SpeciesImage({ speciesId, isThumbnail, scale = 1, style }: SpeciesImageProps) {
   const { speciesBackground } = useTheme();
   const images = speciesId ? SPECIES_IMAGES.get(speciesId) : undefined;
   const asset = isThumbnail ? images?.thumbnail : images?.views[0]?.asset;
@@ -26,7 +28,7 @@ export function SpeciesImage({ speciesId, isThumbnail, style }: SpeciesImageProp
           source={asset}
           recyclingKey={speciesId}
           contentFit="contain"
-          style={StyleSheet.absoluteFill}
+          style={[StyleSheet.absoluteFill, { transform: [{ scale }] }]}
         />
       ) : (
         <Icon name="help" size={28} color="dark" />

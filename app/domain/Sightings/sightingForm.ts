@@ -50,10 +50,20 @@ export function buildSightingFormSchema(getLatestInstant: () => Instant) {
     );
 }
 
-export function createDraft(
-  fields: Pick<SightingDraft, "sightingId" | "speciesId" | "observedAt" | "position">,
-): SightingDraft {
-  return { ...fields, isUnknown: false, unknownDescription: "", countText: "1", note: "", photos: [] };
+export function createDraft({
+  unknownDescription,
+  ...fields
+}: Pick<SightingDraft, "sightingId" | "speciesId" | "observedAt" | "position"> & {
+  unknownDescription?: string;
+}): SightingDraft {
+  return {
+    ...fields,
+    isUnknown: unknownDescription !== undefined,
+    unknownDescription: unknownDescription ?? "",
+    countText: "1",
+    note: "",
+    photos: [],
+  };
 }
 
 export function toDraft(sighting: Sighting): SightingDraft {

@@ -6,6 +6,7 @@ import { useServices, useStores } from "../../contexts/AppContext";
 import { buildSightingFormSchema, createDraft, toDraft } from "../../domain/Sightings/sightingForm";
 import { getFreshPosition } from "../../domain/Sightings/sightingPosition";
 import { discardSightingDraft } from "../../stores/sightingDraftActions";
+import type { SightingFormParams } from "../../types/navigation";
 import type { SightingDraft } from "../../types/sighting";
 import { ignoreError } from "../../utils/ignoreError";
 import { useAppNavigation } from "../Common/useAppNavigation";
@@ -16,7 +17,7 @@ export type SightingForm = UseFormReturn<SightingDraft>;
 export const USER_EDIT = { shouldDirty: true, shouldValidate: true };
 
 /** The Sighting Form's state. Each change is stored, so that the form survives a restart. */
-export function useSightingDraft({ speciesId, sightingId }: { speciesId?: string; sightingId?: string }) {
+export function useSightingDraft({ speciesId, unknownDescription, sightingId }: SightingFormParams) {
   const navigation = useAppNavigation();
   const { clock, cryptoProvider, fileStorage } = useServices();
   const { position } = useStores();
@@ -29,6 +30,7 @@ export function useSightingDraft({ speciesId, sightingId }: { speciesId?: string
     const newDraft = createDraft({
       sightingId: cryptoProvider.createUuid(),
       speciesId: speciesId ?? null,
+      unknownDescription,
       observedAt,
       position: getFreshPosition(position.getState().latestFix, observedAt),
     });

@@ -5,6 +5,7 @@ import { findSpecies } from "../../content/speciesCatalog";
 import { useServices, useStores } from "../../contexts/AppContext";
 import { useOverlays, type ToastContent } from "../../contexts/OverlayContext";
 import { commitSightingDraft } from "../../stores/sightingDraftActions";
+import type { SightingFormParams } from "../../types/navigation";
 import type { SightingDraft } from "../../types/sighting";
 import { useAppNavigation } from "../Common/useAppNavigation";
 import { useAsyncAction } from "../Common/useAsyncAction";
@@ -20,7 +21,7 @@ export function selectSpecies(form: Pick<SightingForm, "setValue">, speciesId: s
   form.setValue("speciesId", speciesId, USER_EDIT);
 }
 
-export function useSightingForm(params: { speciesId?: string; sightingId?: string }) {
+export function useSightingForm(params: SightingFormParams) {
   const navigation = useAppNavigation();
   const stores = useStores();
   const { hapticFeedback } = useServices();

@@ -11,9 +11,13 @@ export function useLocationStatus(): LocationStatus {
 
 /** The latest fix since launch, else the last point of the track. It changes about once a second. */
 export function useLastKnownFix(): PositionFix | null {
-  const latestFix = useStore(useStores().position, (state) => state.latestFix);
+  return useFixSelector((fix) => fix);
+}
+
+/** Derives a value from the last known fix, and re-renders only when the identity of that value changes. */
+export function useFixSelector<Value>(selectValue: (fix: PositionFix | null) => Value): Value {
   const lastPoint = useStore(useVoyageRecords().track, (state) => state.points.at(-1));
-  return latestFix ?? lastPoint ?? null;
+  return useStore(useStores().position, (state) => selectValue(state.latestFix ?? lastPoint ?? null));
 }
 
 /** Asks for location permission and keeps fixes arriving while the component is mounted, even with Tracking off. */
