@@ -47,12 +47,10 @@ export const expoFileStorage: FileStorage = {
   },
 
   async move(sourcePath, destinationPath) {
+    const destination = getWritableFile(destinationPath);
     const sourceDirectory = getDirectory(sourcePath);
-    if (!sourceDirectory.exists)
-      return getFile(sourcePath).move(getWritableFile(destinationPath), { overwrite: true });
-    // Expo moves a directory into an existing destination instead of replacing it.
-    removePath(destinationPath);
-    await sourceDirectory.move(getDirectory(destinationPath));
+    if (sourceDirectory.exists) await sourceDirectory.move(destination.parentDirectory, { overwrite: true });
+    else await getFile(sourcePath).move(destination, { overwrite: true });
   },
 
   async moveFromUri(sourceUri, destinationPath) {

@@ -44,6 +44,6 @@ export function writeVoyage({ jsonStorage }: StoreContext, voyage: Voyage): Prom
 
 /** One rename deletes the voyage, so an interruption never leaves part of it. */
 export async function removeVoyageDirectory({ services }: StoreContext, voyageId: string): Promise<void> {
-  await services.fileStorage.move(getVoyageDirectory(voyageId), TRASH_DIRECTORY);
+  await services.fileStorage.move(getVoyageDirectory(voyageId), `${TRASH_DIRECTORY}/${voyageId}`);
   await services.fileStorage.remove(TRASH_DIRECTORY).catch(ignoreError);
 }

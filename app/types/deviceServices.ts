@@ -10,7 +10,7 @@ export interface FileStorage {
   writeText(path: string, text: string): Promise<void>;
   /** Creates the file if it does not exist. */
   appendBytes(path: string, bytes: Uint8Array): Promise<void>;
-  /** Moves a file or directory. It deletes `destinationPath` first, so it is not atomic. */
+  /** Deletes `destinationPath` first, so it is not atomic. A moved directory must keep its name. */
   move(sourcePath: string, destinationPath: string): Promise<void>;
   /** Moves a file that another device service produced. */
   moveFromUri(sourceUri: string, destinationPath: string): Promise<void>;
