@@ -1,6 +1,7 @@
 import { createStore } from "zustand/vanilla";
 
 import { advanceSyncFields, createSyncFields } from "../domain/Records/syncFields";
+import { getVoyageDirectory } from "../services/Storage/storagePaths";
 import type { RecordContent } from "../types/record";
 import type { Track } from "../types/track";
 import { voyageSchema, type Voyage } from "../types/voyage";
@@ -71,6 +72,10 @@ export function createVoyageStore(context: StoreContext, settings: SettingsStore
       const voyages = store.getState().voyages.filter(({ id }) => id !== voyageId);
       store.setState(wasActive ? { voyages, ...noActiveVoyage } : { voyages });
     });
+    // A write that was queued behind the deletion, such as a fix, creates the directory again.
+    await writeQueue
+      .enqueue(() => services.fileStorage.remove(getVoyageDirectory(voyageId)))
+      .catch(ignoreError);
     // A failure is harmless: loading ignores an activeVoyageId without a voyage.
     if (wasActive)
       await settings.updateSettings({ activeVoyageId: null, ...VOYAGE_SETTINGS_RESET }).catch(ignoreError);
