@@ -6,6 +6,7 @@ import { createFakeClock } from "./fakes/fakeClock";
 import { createFakePositionSource } from "./fakes/fakePositionSource";
 import { fakeSpeciesNameChecker } from "./fakes/fakeSpeciesNameChecker";
 import { injectStorageFaults, type FaultControl } from "./fakes/faultyFileStorage";
+import { injectCameraDenial } from "./fakes/injectCameraDenial";
 import { startSimulatedShip } from "./simulatedShip";
 
 export type DevEnvironment = ReturnType<typeof createDevEnvironment>;
@@ -31,5 +32,6 @@ export function createDevEnvironment(baseServices: DeviceServices, components: D
     },
   } satisfies DeviceServices;
   const ship = startSimulatedShip(services.positionSource, services.clock);
-  return { services, components, storageFaults, permissions, ship };
+  const QrScanner = injectCameraDenial(components.QrScanner, permissions);
+  return { services, components: { ...components, QrScanner }, storageFaults, permissions, ship };
 }

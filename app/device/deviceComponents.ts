@@ -1,6 +1,8 @@
 import type { DeviceComponents } from "../types/deviceComponents";
 import { NativeDateTimePicker } from "./NativeDateTimePicker";
+import { NativeQrScanner } from "./NativeQrScanner";
 
 export const deviceComponents: DeviceComponents = {
   DateTimePicker: NativeDateTimePicker,
+  QrScanner: NativeQrScanner,
 };

@@ -5,6 +5,7 @@ import { EntryAnimation } from "../components/Common/EntryAnimation";
 import { HeroSection } from "../components/Home/HeroSection";
 import { HomeHeader } from "../components/Home/HomeHeader";
 import { LikelyHereSection } from "../components/Home/LikelyHereSection";
+import { NextTodaySection } from "../components/Home/NextTodaySection";
 import { OnBoardSection } from "../components/Home/OnBoardSection";
 import { PositionCard } from "../components/Home/PositionCard";
 import { RecoveryBanner } from "../components/Home/RecoveryBanner";
@@ -47,6 +48,7 @@ export function HomeScreen({ navigation }: ScreenProps<"Home">) {
               <PositionCard />
               <TrackingPrompt voyage={voyage} />
               <ShipTimePrompt voyage={voyage} />
+              <NextTodaySection voyage={voyage} />
             </>
           )}
           <TilesSection />

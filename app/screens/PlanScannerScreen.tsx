@@ -1,5 +1,32 @@
-import { ScreenHeader } from "../components/Common/ScreenHeader";
+import { Icon } from "../components/Common/Icon";
+import { Screen } from "../components/Common/Screen";
+import { ScannerSection } from "../components/Plan/ScannerSection";
+import { ScanRefusal } from "../components/Plan/ScanRefusal";
+import { Viewfinder } from "../components/Plan/Viewfinder";
+import { ImportPreviewModal } from "../components/Sync/ImportPreviewModal";
+import { formatDate } from "../domain/Time/formatTime";
+import { useOpenImportedPlan } from "../hooks/Plan/useOpenImportedPlan";
+import { usePlanScanner } from "../hooks/Plan/usePlanScanner";
 
 export function PlanScannerScreen() {
-  return <ScreenHeader title="Plan Scanner" />;
+  const { frames, hasForeignCode, result, receiveCode, restartScan } = usePlanScanner();
+  const openImportedPlan = useOpenImportedPlan();
+
+  return (
+    <Screen title="Scan Plan" subtitle="No signal needed">
+      {!result && <ScannerSection frames={frames} hasForeignCode={hasForeignCode} onScan={receiveCode} />}
+      {result?.status === "refused" && <ScanRefusal problem={result.problem} onRetry={restartScan} />}
+      {result?.status === "ready" && (
+        <>
+          <Viewfinder preview={<Icon name="checkmark-circle" size={72} color="onFill" />} />
+          <ImportPreviewModal
+            title={`Plan for ${formatDate(result.date, "EEE d MMM")}`}
+            pendingImport={result.pendingImport}
+            onImported={(voyageId) => openImportedPlan(voyageId, result.date)}
+            onClose={restartScan}
+          />
+        </>
+      )}
+    </Screen>
+  );
 }

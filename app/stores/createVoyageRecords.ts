@@ -3,7 +3,7 @@ import { getVoyageDirectory } from "../services/Storage/storagePaths";
 import { checklistEntrySchema, checklistRunSchema, headcountEntrySchema } from "../types/checklist";
 import { diaryNoteSchema } from "../types/diary";
 import { tripReportSchema } from "../types/report";
-import { scheduleItemSchema } from "../types/schedule";
+import { planIssueTimesSchema, scheduleItemSchema } from "../types/schedule";
 import { sightingDraftSchema } from "../types/sighting";
 import { createDocumentStore } from "./createDocumentStore";
 import { createRecordStore } from "./createRecordStore";
@@ -22,6 +22,11 @@ export function createVoyageRecords(context: StoreContext, voyageId: string) {
     sightings: createSightingStore(context, voyageId),
     diary: createRecordStore(context, diaryNoteSchema, { filePath: `${directory}/diary.json` }),
     schedule: createRecordStore(context, scheduleItemSchema, { filePath: `${directory}/schedule.json` }),
+    planIssueTimes: createDocumentStore(
+      context,
+      `${directory}/plan-issue-times.json`,
+      planIssueTimesSchema.parse,
+    ),
     checklistRuns: createRecordStore(context, checklistRunSchema, {
       filePath: `${directory}/checklist-runs.json`,
     }),
@@ -60,6 +65,7 @@ export async function loadVoyageRecords(context: StoreContext, voyageId: string)
     records.sightings.loadRecords(),
     records.diary.loadRecords(),
     records.schedule.loadRecords(),
+    records.planIssueTimes.loadValue(),
     records.checklistRuns.loadRecords(),
     records.checklistEntries.loadRecords(),
     records.headcounts.loadRecords(),

@@ -2,6 +2,9 @@ import { z } from "zod";
 
 import { syncFieldsSchema } from "./record";
 
+export const MAX_SITE_NAME_LENGTH = 80;
+export const MAX_SITE_TEXT_LENGTH = 2000;
+
 export const SITE_REGIONS = [
   "Antarctic Peninsula",
   "South Shetland Islands",
@@ -17,19 +20,20 @@ export type SiteRegion = (typeof SITE_REGIONS)[number];
 
 /** A published limit and the year of its source. An absent limit is unknown, not unlimited. */
 const siteLimitSchema = z.object({ value: z.int().positive(), year: z.int().optional() });
+export type SiteLimit = z.infer<typeof siteLimitSchema>;
 
 export const landingSiteSchema = z.object({
   id: z.uuid(),
-  name: z.string().min(1).max(80),
+  name: z.string().min(1).max(MAX_SITE_NAME_LENGTH),
   alternateNames: z.array(z.string().max(120)).max(10),
   region: z.enum(SITE_REGIONS),
   lat: z.number().min(-90).max(90),
   lon: z.number().min(-180).max(180),
-  notes: z.string().max(2000),
+  notes: z.string().max(MAX_SITE_TEXT_LENGTH),
   /** One hazard per line. */
-  hazards: z.string().max(2000).optional(),
+  hazards: z.string().max(MAX_SITE_TEXT_LENGTH).optional(),
   /** One visit rule per line. */
-  rules: z.string().max(2000).optional(),
+  rules: z.string().max(MAX_SITE_TEXT_LENGTH).optional(),
   breedingSpeciesIds: z.array(z.string().max(80)).max(50),
   hasSiteGuideline: z.boolean(),
   maxShipPassengers: siteLimitSchema.optional(),

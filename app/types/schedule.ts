@@ -1,7 +1,7 @@
 import { z } from "zod";
 
 import { syncFieldsSchema, type RecordContent } from "./record";
-import { calendarDateSchema, timeOfDaySchema } from "./time";
+import { calendarDateSchema, instantSchema, timeOfDaySchema } from "./time";
 
 export const SCHEDULE_ITEM_TYPES = ["landing", "zodiac", "lecture", "meal", "other"] as const;
 export const SCHEDULE_ITEM_STATUSES = ["planned", "done", "cancelled"] as const;
@@ -23,6 +23,10 @@ export const scheduleItemSchema = syncFieldsSchema.extend({
   sortOrder: z.int(),
 });
 export type ScheduleItem = z.infer<typeof scheduleItemSchema>;
+export type ScheduleItemType = ScheduleItem["type"];
 
 /** The fields of an item that a guide enters. */
 export type ScheduleItemFields = Omit<RecordContent<ScheduleItem>, "voyageId" | "sortOrder">;
+
+/** For each date, the `exportedAt` of the latest plan that this device scanned. */
+export const planIssueTimesSchema = z.record(calendarDateSchema, instantSchema);

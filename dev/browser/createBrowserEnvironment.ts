@@ -6,6 +6,7 @@ import { createDevEnvironment, type DevEnvironment } from "../devEnvironment";
 import { createFakeServices } from "../fakes/createFakeServices";
 import { createFakeClock } from "../fakes/fakeClock";
 import { BrowserDateTimePicker } from "./BrowserDateTimePicker";
+import { BrowserQrScanner } from "./BrowserQrScanner";
 import { createBrowserFileStorage } from "./browserFileStorage";
 import {
   browserAssetReader,
@@ -51,5 +52,8 @@ export function createBrowserEnvironment(): DevEnvironment {
     fileSharer: createDownloadFileSharer(fileStorage),
     assetReader: browserAssetReader,
   };
-  return createDevEnvironment(services, { DateTimePicker: BrowserDateTimePicker });
+  return createDevEnvironment(services, {
+    DateTimePicker: BrowserDateTimePicker,
+    QrScanner: BrowserQrScanner,
+  });
 }

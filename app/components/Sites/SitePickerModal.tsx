@@ -39,7 +39,7 @@ function SitePickerList({ onSelect }: Pick<SitePickerModalProps, "onSelect">) {
         keyExtractor={({ site }) => site.id}
         keyboardShouldPersistTaps="handled"
         maintainVisibleContentPosition={{ disabled: true }}
-        contentContainerStyle={bottomPadding}
+        contentContainerStyle={[styles.list, bottomPadding]}
         ListEmptyComponent={
           <AppText color="textSecondary" align="center" style={styles.emptyText}>
             No sites match. You can add a site under Landing Sites.
@@ -53,5 +53,6 @@ function SitePickerList({ onSelect }: Pick<SitePickerModalProps, "onSelect">) {
 
 const styles = StyleSheet.create({
   search: { paddingHorizontal: SPACING.gutter, paddingBottom: 8 },
+  list: { paddingHorizontal: SPACING.gutter - SPACING.gap },
   emptyText: { padding: 32 },
 });

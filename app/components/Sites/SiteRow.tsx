@@ -1,6 +1,7 @@
 import { StyleSheet, View } from "react-native";
 
-import { SPACING, TOUCH_TARGETS } from "../../constants/layout";
+import { RADII, SPACING, TOUCH_TARGETS } from "../../constants/layout";
+import { useTheme } from "../../contexts/ThemeContext";
 import { formatDistance } from "../../domain/Geo/formatGeo";
 import type { SiteMatch } from "../../domain/Sites/createSiteSearch";
 import { useSetting } from "../../hooks/Common/useSetting";
@@ -8,12 +9,16 @@ import { joinParts } from "../../utils/formatText";
 import { AppText } from "../Common/AppText";
 import { Icon } from "../Common/Icon";
 import { Touchable } from "../Common/Touchable";
+import { MapExcerpt } from "../Map/MapExcerpt";
 
 interface SiteRowProps extends SiteMatch {
   onPress(): void;
 }
 
+const MAP_WIDTH_KM = 12;
+
 export function SiteRow({ site, distanceM, isSuggested, onPress }: SiteRowProps) {
+  const { colors, outline } = useTheme();
   const units = useSetting("units");
   const tags = joinParts(isSuggested && "Nearest", site.bundled ? site.edited && "Edited" : "Added");
   const details = joinParts(distanceM !== undefined && formatDistance(distanceM, units), site.region);
@@ -24,7 +29,11 @@ export function SiteRow({ site, distanceM, isSuggested, onPress }: SiteRowProps)
       onPress={onPress}
       style={styles.row}
     >
-      <Icon name={isSuggested ? "navigate" : "location-outline"} size={24} />
+      <MapExcerpt
+        markers={[{ kind: "site", position: site }]}
+        minWidthKm={MAP_WIDTH_KM}
+        style={[styles.map, { borderColor: colors.border }, outline]}
+      />
       <View style={styles.text}>
         {tags ? (
           <AppText variant="overline" color="primaryText">
@@ -47,8 +56,9 @@ const styles = StyleSheet.create({
     flexDirection: "row",
     alignItems: "center",
     gap: SPACING.gap,
-    paddingHorizontal: SPACING.card,
+    paddingHorizontal: SPACING.gap,
     paddingVertical: 10,
   },
+  map: { width: 60, height: 60, borderWidth: 1, borderRadius: RADII.control },
   text: { flex: 1 },
 });

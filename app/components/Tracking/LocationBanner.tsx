@@ -1,12 +1,11 @@
 import { useStore } from "zustand";
 
 import { SAVE_ERROR_MESSAGE } from "../../constants/messages";
-import { useServices, useStores } from "../../contexts/AppContext";
-import { useAsyncAction } from "../../hooks/Common/useAsyncAction";
+import { useStores } from "../../contexts/AppContext";
 import { useLocationStatus } from "../../hooks/Tracking/usePosition";
 import type { LocationStatus } from "../../types/position";
 import { Banner } from "../Common/Banner";
-import { Button } from "../Common/Button";
+import { OpenSettingsButton } from "../Common/OpenSettingsButton";
 
 const LOCATION_OFF_TITLE = "Location off – track paused";
 
@@ -21,17 +20,13 @@ const LOCATION_PROBLEMS: Partial<Record<LocationStatus, { title: string; message
 
 /** Explains why the track is not being recorded. Renders nothing if there is no problem. */
 export function LocationBanner() {
-  const { appLifecycle } = useServices();
   const problem = LOCATION_PROBLEMS[useLocationStatus()];
   const hasTrackSaveFailed = useStore(useStores().position, (state) => state.hasTrackSaveFailed);
-  const openSettings = useAsyncAction(appLifecycle.openSystemSettings, {
-    failureToast: { title: "Couldn't open Settings", message: "Open them from your phone's home screen." },
-  });
 
   if (problem) {
     return (
       <Banner icon="location" {...problem}>
-        <Button label="Open Settings" variant="neutral" onPress={openSettings.runAction} />
+        <OpenSettingsButton />
       </Banner>
     );
   }

@@ -22,6 +22,10 @@ export function getEndInstant(item: ScheduleItem, utcOffsets: readonly UtcOffset
   return toInstant(utcOffsets, endDate, item.endTime ?? item.time);
 }
 
+export function hasItemStarted(item: ScheduleItem, utcOffsets: readonly UtcOffset[], now: Instant): boolean {
+  return getStartInstant(item, utcOffsets) <= now;
+}
+
 /** Returns the planned items of any date that are in progress or yet to start, earliest start first. */
 export function selectRemainingItems(
   items: readonly ScheduleItem[],

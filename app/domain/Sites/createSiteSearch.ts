@@ -14,8 +14,12 @@ export interface SiteMatch {
 const MAX_SUGGESTION_DISTANCE_M = 50_000;
 const NAME_COLLATOR = new Intl.Collator("en-GB");
 
-function measureSites(sites: readonly LandingSite[], origin: Coordinates | undefined): SiteMatch[] {
-  if (!origin) return sites.map((site) => ({ site, isSuggested: false }));
+function orderSites(sites: readonly LandingSite[], origin: Coordinates | undefined): SiteMatch[] {
+  if (!origin) {
+    return [...sites]
+      .sort((first, second) => NAME_COLLATOR.compare(first.name, second.name))
+      .map((site) => ({ site, isSuggested: false }));
+  }
   return sortByDistance(sites, origin).map(({ item, distanceM }, index) => ({
     site: item,
     distanceM,
@@ -23,14 +27,7 @@ function measureSites(sites: readonly LandingSite[], origin: Coordinates | undef
   }));
 }
 
-/** Returns a name search. Equally good matches are nearest to `origin` first, or else alphabetical. */
-export function createSiteSearch(
-  sites: readonly LandingSite[],
-  origin: Coordinates | undefined,
-  isNearestFirst: boolean,
-) {
-  const matches = measureSites(sites, origin);
-  if (!origin || !isNearestFirst)
-    matches.sort((first, second) => NAME_COLLATOR.compare(first.site.name, second.site.name));
-  return createNameSearch(matches, ({ site }) => [site.name, ...site.alternateNames]);
+/** Returns a name search. Equally good matches are nearest to `origin` first, or alphabetical without it. */
+export function createSiteSearch(sites: readonly LandingSite[], origin: Coordinates | undefined) {
+  return createNameSearch(orderSites(sites, origin), ({ site }) => [site.name, ...site.alternateNames]);
 }

@@ -10,3 +10,7 @@ export function useLandingSites(): readonly LandingSite[] {
   const siteEdits = useRecords(useStores().siteEdits);
   return useMemo(() => applySiteEdits(BUNDLED_SITES, siteEdits), [siteEdits]);
 }
+
+export function useLandingSite(siteId: string | undefined): LandingSite | undefined {
+  return useLandingSites().find(({ id }) => id === siteId);
+}

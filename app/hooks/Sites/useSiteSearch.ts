@@ -5,15 +5,12 @@ import { createSiteSearch } from "../../domain/Sites/createSiteSearch";
 import { useLandingSites } from "./useLandingSites";
 
 /** Searches the sites. `origin` is the last known position at mount, so that rows never move under a finger. */
-export function useSiteSearch(query: string, isNearestFirst = true) {
+export function useSiteSearch(query: string) {
   const { position, voyages } = useStores();
   const sites = useLandingSites();
   const [origin] = useState(
     () => position.getState().latestFix ?? voyages.getState().activeRecords.track.getState().points.at(-1),
   );
-  const searchSites = useMemo(
-    () => createSiteSearch(sites, origin, isNearestFirst),
-    [sites, origin, isNearestFirst],
-  );
+  const searchSites = useMemo(() => createSiteSearch(sites, origin), [sites, origin]);
   return { matches: searchSites(query), hasOrigin: origin !== undefined };
 }

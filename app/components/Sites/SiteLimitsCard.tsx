@@ -1,0 +1,47 @@
+import { StyleSheet, View } from "react-native";
+
+import { SITE_LIMITS } from "../../constants/siteLimits";
+import type { LandingSite } from "../../types/landingSite";
+import { formatNumber } from "../../utils/formatText";
+import { AppText } from "../Common/AppText";
+import { DisclosureCard } from "../Common/DisclosureCard";
+import { Divider } from "../Common/Divider";
+import { Row } from "../Common/Row";
+
+interface SiteLimitsCardProps {
+  site: LandingSite;
+}
+
+export function SiteLimitsCard({ site }: SiteLimitsCardProps) {
+  return (
+    <DisclosureCard icon="people" title="Limits">
+      {SITE_LIMITS.map(({ name, label }) => {
+        const limit = site[name];
+        return (
+          <Row key={name} accessible>
+            <View style={styles.label}>
+              <AppText variant="bodyStrong">{label}</AppText>
+              {limit && (
+                <AppText variant="caption" color="textSecondary">
+                  {limit.year ? `As of ${limit.year}` : "Year unknown"}
+                </AppText>
+              )}
+            </View>
+            <AppText variant={limit ? "statistic" : "secondary"} color={limit ? "text" : "textSecondary"}>
+              {limit ? formatNumber(limit.value) : "Unknown"}
+            </AppText>
+          </Row>
+        );
+      })}
+      <Divider />
+      <AppText variant="secondary" color="textSecondary">
+        Unknown doesn’t mean unlimited, and limits get revised. Check the current guideline or permit before
+        landing.
+      </AppText>
+    </DisclosureCard>
+  );
+}
+
+const styles = StyleSheet.create({
+  label: { flex: 1 },
+});
