@@ -3,7 +3,7 @@ import path from "node:path";
 
 import { chromium, type Browser } from "playwright-core";
 
-const EXECUTABLE_NAMES = ["chromium", "chromium-browser", "google-chrome"];
+const EXECUTABLE_NAMES = ["chromium-headless-shell", "chromium", "chromium-browser", "google-chrome"];
 
 function findChromiumPath(): string {
   const directories = (process.env.PATH ?? "").split(path.delimiter);
