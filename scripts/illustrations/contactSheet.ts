@@ -10,7 +10,7 @@ interface Cell {
 }
 
 const SHEET_WIDTH = 1800;
-const LABEL_HEIGHT = 30;
+const LABEL_HEIGHT = 84;
 const THUMBNAIL_SIZE = 56;
 const BACKGROUND_COLOR = "#deedf7";
 
@@ -46,8 +46,8 @@ export async function writeContactSheet(
     if (cell.thumbnailPath) {
       overlays.push({
         input: await sharp(cell.thumbnailPath).resize(THUMBNAIL_SIZE).png().toBuffer(),
-        left,
-        top,
+        left: left + Math.round((cellWidth - THUMBNAIL_SIZE) / 2),
+        top: top + cellHeight - THUMBNAIL_SIZE,
       });
     }
   }
