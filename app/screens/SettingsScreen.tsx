@@ -27,7 +27,7 @@ export function SettingsScreen({ navigation }: ScreenProps<"Settings">) {
   const changeUnits = useAsyncAction((nextUnits: Units) => settings.updateSettings({ units: nextUnits }));
 
   return (
-    <Screen title="Settings" subtitle="Voyages, tracking and units">
+    <Screen title="Settings" subtitle="Voyages and units">
       <SectionTitle icon="boat" title="Voyage" />
       <ListCard>
         {voyage && (

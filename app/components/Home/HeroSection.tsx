@@ -13,6 +13,7 @@ interface HeroSectionProps {
   children?: ReactNode;
 }
 
+const MAX_HERO_TITLE_LENGTH = 36;
 const IMAGE_ASPECT_RATIO = 390 / 280;
 /** Where the open sea starts, as a fraction of the image's width. */
 const TEXT_OFFSET_RATIO = 0.44;
@@ -35,7 +36,11 @@ export function HeroSection({ title, subtitle, children }: HeroSectionProps) {
     >
       {!isOutdoor && <Image source={heroImage} style={[styles.image, { width }]} />}
       <View style={styles.text}>
-        <AppText role="heading" variant="hero" color={color}>
+        <AppText
+          role="heading"
+          variant={title.length > MAX_HERO_TITLE_LENGTH ? "statistic" : "hero"}
+          color={color}
+        >
           {title}
         </AppText>
         <AppText variant="bodyStrong" color={color}>

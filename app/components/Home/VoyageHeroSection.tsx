@@ -12,7 +12,7 @@ interface VoyageHeroSectionProps {
 
 export function VoyageHeroSection({ voyage }: VoyageHeroSectionProps) {
   const { utcOffsets, now, today } = useShipTime();
-  const shipTimeText = !hasVoyageEnded(voyage, today) && `${toShipTime(utcOffsets, now)} ship time`;
+  const shipTimeText = !hasVoyageEnded(voyage, today) && `${toShipTime(utcOffsets, now)}\u00a0ship\u00a0time`;
   return (
     <HeroSection
       title={voyage.name}

@@ -36,10 +36,10 @@ export function useVoyageForm(voyage: Voyage | undefined, onSaved: () => void) {
       await voyages.updateVoyage(voyage.id, fields);
     } else {
       await voyages.createVoyage({ ...fields, linkedVoyageIds: [] });
-      if (!hasVoyageEnded(fields, toShipDate(fields.utcOffsets, now))) await offerTracking();
     }
     allowLeaving();
     onSaved();
+    if (!voyage && !hasVoyageEnded(fields, toShipDate(fields.utcOffsets, now))) await offerTracking();
   }
 
   return { control, saveAction: useAsyncAction(() => handleSubmit(saveVoyage)(), { failureToast: null }) };
