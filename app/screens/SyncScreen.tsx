@@ -10,13 +10,13 @@ import { useActiveVoyage } from "../hooks/Voyage/useActiveVoyage";
 const SYNC_STEPS = [
   "Export a file on one phone.",
   "Send it by AirDrop, Quick Share or a USB stick, and save it on the other phone.",
-  "Import it there. The latest edit of each record is kept, and importing twice adds nothing twice.",
+  "Import it there. The latest edit of each record is kept, and nothing is added twice.",
 ];
 
 export function SyncScreen() {
   const voyage = useActiveVoyage();
   return (
-    <Screen title="Sync" subtitle="By file, with no connection">
+    <Screen title="Sync" subtitle="Share records by file">
       <ImportSection />
       <SectionTitle icon="share" title="Export" />
       {voyage ? <ShareSection /> : <NoVoyageToExport />}

@@ -33,7 +33,7 @@ export function ExportSection({ kind }: ExportSectionProps) {
       </AppText>
       <ExportContents
         summary={summary}
-        photoCount={includesPhotos ? photoCount : 0}
+        photoCount={isJourney ? photoCount : 0}
         byteCount={parts && sumValues(parts, ({ estimatedByteCount }) => estimatedByteCount)}
       />
       {summary.rows.length + summary.deletionCount === 0 && (

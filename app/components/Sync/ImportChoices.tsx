@@ -16,7 +16,7 @@ const OWNERSHIP_OPTIONS = [
 
 export function ImportChoices({ pendingImport, options, onChange }: ImportChoicesProps) {
   const { source, candidateVoyages, canKeepSeparate } = pendingImport;
-  const voyageOptions = candidateVoyages.map((voyage) => ({
+  const addOptions = candidateVoyages.map((voyage) => ({
     value: voyage.id,
     label: `Add to ${voyage.name}`,
     hint: formatDateRange(voyage),
@@ -26,6 +26,7 @@ export function ImportChoices({ pendingImport, options, onChange }: ImportChoice
     label: "Keep as a separate voyage",
     hint: "Open it later from Settings",
   };
+  const voyageOptions = canKeepSeparate ? [...addOptions, separateOption] : addOptions;
 
   return (
     <>
@@ -37,10 +38,10 @@ export function ImportChoices({ pendingImport, options, onChange }: ImportChoice
           onChange={(isOwnJourney) => onChange({ ...options, isOwnJourney })}
         />
       )}
-      {voyageOptions.length > 0 && (
+      {voyageOptions.length > 1 && (
         <ChoiceList
           question="Where should it go?"
-          options={canKeepSeparate ? [...voyageOptions, separateOption] : voyageOptions}
+          options={voyageOptions}
           value={options.voyageId}
           onChange={(voyageId) => onChange({ ...options, voyageId })}
         />

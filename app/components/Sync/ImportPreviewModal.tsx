@@ -1,6 +1,8 @@
+import { BottomSheetScrollView } from "@gorhom/bottom-sheet";
 import { useMemo, useState } from "react";
-import { View } from "react-native";
+import { StyleSheet, View } from "react-native";
 
+import { SPACING } from "../../constants/layout";
 import { SAVE_ERROR_MESSAGE } from "../../constants/messages";
 import { useServices } from "../../contexts/AppContext";
 import { formatDate, formatDateRange } from "../../domain/Time/formatTime";
@@ -12,6 +14,7 @@ import { joinParts } from "../../utils/formatText";
 import { AppText } from "../Common/AppText";
 import { Banner } from "../Common/Banner";
 import { Button } from "../Common/Button";
+import { ScreenFooter } from "../Common/ScreenFooter";
 import { SheetModal } from "../Common/SheetModal";
 import { ImportChoices } from "./ImportChoices";
 import { ImportCounts } from "./ImportCounts";
@@ -55,51 +58,59 @@ export function ImportPreviewModal({ pendingImport, title, onImported, onClose }
   );
 
   return (
-    <SheetModal title={title ?? KIND_LABELS[source.payload.kind].name} onClose={onClose}>
-      <View>
-        <AppText variant="cardTitle">{source.payload.voyage.name}</AppText>
-        <AppText variant="secondary" color="textSecondary">
-          {describeSource(source)}
-        </AppText>
-      </View>
-      <ImportChoices pendingImport={pendingImport} options={options} onChange={setOptions} />
-      {rows.length > 0 && <ImportCounts rows={rows} />}
-      {voyageChanges.length > 0 && (
-        <Banner
-          tone="secondary"
-          icon="boat"
-          title="Your voyage will be updated"
-          message={voyageChanges.join("\n")}
+    <SheetModal isFullHeight title={title ?? KIND_LABELS[source.payload.kind].name} onClose={onClose}>
+      <BottomSheetScrollView contentContainerStyle={styles.content}>
+        <View>
+          <AppText variant="cardTitle">{source.payload.voyage.name}</AppText>
+          <AppText variant="secondary" color="textSecondary">
+            {describeSource(source)}
+          </AppText>
+        </View>
+        <ImportChoices pendingImport={pendingImport} options={options} onChange={setOptions} />
+        {voyageChanges.length > 0 && (
+          <Banner
+            tone="secondary"
+            icon="boat"
+            title="Your voyage will be updated"
+            message={voyageChanges.join("\n")}
+          />
+        )}
+        {needsGuideMode && (
+          <Banner
+            icon="lock-closed"
+            title="Guide records will be skipped"
+            message="To include them, unlock Guide on Home and import again."
+          />
+        )}
+        {!hasChanges && !needsGuideMode && (
+          <Banner
+            tone="success"
+            icon="checkmark-circle"
+            title="Nothing new"
+            message="This phone is already up to date."
+          />
+        )}
+        {rows.length > 0 && <ImportCounts rows={rows} />}
+      </BottomSheetScrollView>
+      <ScreenFooter>
+        {importAction.hasFailed && (
+          <Banner
+            tone="danger"
+            title="The import didn't finish"
+            message={`Your records are safe. ${SAVE_ERROR_MESSAGE}`}
+          />
+        )}
+        {/* Without a visible change, an import can still link the voyages and store deletions to pass on. */}
+        <Button
+          label={hasChanges ? "Import" : "Done"}
+          icon={hasChanges ? "download-outline" : undefined}
+          onPress={importAction.runAction}
         />
-      )}
-      {needsGuideMode && (
-        <Banner
-          icon="lock-closed"
-          title="Guide records will be skipped"
-          message="To include them, unlock Guide on Home and import again."
-        />
-      )}
-      {!hasChanges && !needsGuideMode && (
-        <Banner
-          tone="success"
-          icon="checkmark-circle"
-          title="Nothing new"
-          message="This phone is already up to date."
-        />
-      )}
-      {importAction.hasFailed && (
-        <Banner
-          tone="danger"
-          title="The import didn't finish"
-          message={`Your records are safe. ${SAVE_ERROR_MESSAGE}`}
-        />
-      )}
-      {/* Without a visible change, an import can still link the voyages and store deletions to pass on. */}
-      <Button
-        label={hasChanges ? "Import" : "Done"}
-        icon={hasChanges ? "download-outline" : undefined}
-        onPress={importAction.runAction}
-      />
+      </ScreenFooter>
     </SheetModal>
   );
 }
+
+const styles = StyleSheet.create({
+  content: { gap: SPACING.gutter, paddingHorizontal: SPACING.section, paddingBottom: SPACING.gutter },
+});

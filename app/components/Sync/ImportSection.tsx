@@ -29,7 +29,7 @@ export function ImportSection() {
         gradient="blue"
         icon="folder-open"
         title="Import a file"
-        subtitle="A sync file or a journey. You see what it holds first"
+        subtitle="A sync file or a journey file"
         onPress={chooseFile}
       />
       {refusal && <Banner tone="danger" title={REFUSAL_TITLE} message={refusal.explanation} />}

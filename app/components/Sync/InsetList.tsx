@@ -33,5 +33,5 @@ const createStyles = (theme: Theme) =>
       backgroundColor: theme.colors.page,
       ...theme.outline,
     },
-    row: { paddingVertical: 11 },
+    row: { minHeight: 42, justifyContent: "center", paddingVertical: 7 },
   });

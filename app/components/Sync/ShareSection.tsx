@@ -22,7 +22,7 @@ const GUIDE_EXPORTS = [
     gradient: "navy",
     icon: "shield-checkmark",
     title: "Export for the team",
-    subtitle: "With checklists, headcounts and all sightings",
+    subtitle: "With checklists and headcounts",
   },
   {
     kind: "guide",

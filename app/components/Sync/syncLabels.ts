@@ -21,13 +21,11 @@ export const KIND_LABELS: Record<SyncKind, { name: string; description: string }
   },
   guide: {
     name: "File for travellers",
-    description:
-      "The voyage, ship time, track, schedule, sites and guides' sightings. No checklists, headcounts, diary or travellers' sightings.",
+    description: "The voyage and its ship time. No checklists, headcounts, diary or travellers' sightings.",
   },
   team: {
     name: "File for the team",
-    description:
-      "The voyage, ship time, track, schedule, sites, checklists, headcounts and everyone's sightings. Your diary and PIN stay on this phone.",
+    description: "The voyage and everyone's records. Your diary and PIN stay on this phone.",
   },
   journey: {
     name: "Journey file",

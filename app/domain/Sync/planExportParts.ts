@@ -20,7 +20,7 @@ type PhotoSizes = ReadonlyMap<string, number>;
 const ARCHIVE_OVERHEAD_BYTES = 1000;
 /** A photo's zip headers and its line in the manifest. */
 const PHOTO_OVERHEAD_BYTES = 300;
-const COMPRESSED_POINT_BYTES = 60;
+const COMPRESSED_POINT_BYTES = 75;
 const JSON_COMPRESSION_RATIO = 0.15;
 /** Records reserve this multiple of their estimate, which covers text that does not compress. */
 const RECORD_RESERVE_FACTOR = 10;
