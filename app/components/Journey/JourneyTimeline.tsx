@@ -83,21 +83,23 @@ export function JourneyTimeline({ voyage }: JourneyTimelineProps) {
         maintainVisibleContentPosition={{ disabled: true }}
         contentContainerStyle={{ ...styles.content, ...bottomPadding }}
         ListHeaderComponent={
-          <>
-            <TotalsSection journey={journey} />
-            <Button
-              label="Export journey"
-              icon="share-outline"
-              variant="outlined"
-              onPress={() => navigation.navigate("JourneyExport")}
-            />
-          </>
+          days.length === 0 ? null : (
+            <>
+              <TotalsSection journey={journey} />
+              <Button
+                label="Export journey"
+                icon="share-outline"
+                variant="outlined"
+                onPress={() => navigation.navigate("JourneyExport")}
+              />
+            </>
+          )
         }
         ListHeaderComponentStyle={styles.header}
         ListFooterComponent={
-          journey.southernmostLat === null ? null : (
-            <AppText variant="caption" color="textSecondary" align="center" style={styles.credit}>
-              {MAP_NOTICE}
+          days.length === 0 ? null : (
+            <AppText variant="caption" color="textSecondary" align="center" style={styles.footer}>
+              {journey.southernmostLat === null ? "Switch on Tracking in Map to add your route." : MAP_NOTICE}
             </AppText>
           )
         }
@@ -118,7 +120,7 @@ export function JourneyTimeline({ voyage }: JourneyTimelineProps) {
 }
 
 const styles = StyleSheet.create({
-  content: { paddingHorizontal: SPACING.gutter },
-  header: { gap: SPACING.gutter, paddingTop: SPACING.gutter, paddingBottom: SPACING.section },
-  credit: { paddingTop: SPACING.gutter },
+  content: { paddingHorizontal: SPACING.gutter, paddingTop: SPACING.gutter },
+  header: { gap: SPACING.gutter, paddingBottom: SPACING.section },
+  footer: { paddingTop: SPACING.gutter },
 });

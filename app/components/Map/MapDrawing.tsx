@@ -3,7 +3,6 @@ import Svg, { G, Path } from "react-native-svg";
 
 import { COASTLINE_LEVELS } from "../../content/coastline";
 import { useTheme } from "../../contexts/ThemeContext";
-import { buildGraticule } from "../../domain/Map/buildGraticule";
 import { buildMapLayers } from "../../domain/Map/buildMapLayers";
 import { buildMapScene } from "../../domain/Map/buildMapScene";
 import { PATH_UNITS_PER_PIXEL } from "../../domain/Map/svgPath";
@@ -12,21 +11,15 @@ import type { TrackDay } from "../../types/track";
 
 interface MapDrawingProps extends Viewport {
   trackDays: readonly TrackDay[];
-  hasGraticule?: boolean;
 }
 
 /** The land and the track of one viewport. The sea is its parent's background. */
-export const MapDrawing = memo(function MapDrawing({
-  trackDays,
-  hasGraticule,
-  ...viewport
-}: MapDrawingProps) {
+export const MapDrawing = memo(function MapDrawing({ trackDays, ...viewport }: MapDrawingProps) {
   const theme = useTheme();
   const { width, height } = viewport;
   const layers = buildMapLayers(buildMapScene(viewport, COASTLINE_LEVELS, trackDays), {
     colors: theme.map,
     isBold: theme.isOutdoor,
-    graticulePath: hasGraticule ? buildGraticule(viewport).path : "",
   });
 
   return (

@@ -34,7 +34,7 @@ export function MapLayersModal({ visibility, onChange, onClose }: MapLayersModal
   const legend: [string, ReactNode][] = Object.entries({
     "The ship": <MapMarker kind="ship" />,
     "Recorded track": renderLine(),
-    "Estimated, where no position was recorded": renderLine("2.5 6"),
+    "Estimated across a gap": renderLine("2.5 6"),
     "Landing site": <MapMarker kind="site" />,
     "Visited on this voyage": <MapMarker kind="visitedSite" />,
   });

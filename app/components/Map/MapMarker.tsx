@@ -24,7 +24,7 @@ function renderSite({ map, isOutdoor }: Theme, { kind, isSelected }: MapMarkerPr
   const shape = { d: isOutdoor ? DIAMOND_PATH : DOT_PATH, strokeLinejoin: "round" } as const;
   return (
     <>
-      {isSelected && <Circle r={13} fill={map.labelOutline} stroke={map.site} strokeWidth={2.5} />}
+      {isSelected && <Circle r={11} fill={map.labelOutline} stroke={map.site} strokeWidth={2.5} />}
       <Path {...shape} stroke={map.labelOutline} strokeWidth={5.5} />
       <Path
         {...shape}

@@ -25,7 +25,7 @@ export function MovingDrawing({ viewport, liveCamera, trackDays }: MovingDrawing
 
   return (
     <Animated.View style={[styles.drawing, alignment]}>
-      <MapDrawing {...addOverscan(viewport)} trackDays={trackDays} hasGraticule />
+      <MapDrawing {...addOverscan(viewport)} trackDays={trackDays} />
     </Animated.View>
   );
 }

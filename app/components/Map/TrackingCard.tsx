@@ -41,7 +41,7 @@ export function TrackingCard() {
         <ListRow
           icon="boat"
           title="Start a voyage"
-          subtitle="Your route will be drawn here"
+          subtitle="To see your route here"
           onPress={() => navigation.navigate("VoyageSetup")}
         />
       )}

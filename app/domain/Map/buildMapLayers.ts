@@ -18,14 +18,10 @@ export interface MapLayer {
 interface LayerOptions {
   colors: MapColors;
   isBold?: boolean;
-  graticulePath?: string;
 }
 
 /** Returns the paths of `scene` in drawing order, for the screen and for exported documents alike. */
-export function buildMapLayers(
-  scene: MapScene,
-  { colors, isBold, graticulePath = "" }: LayerOptions,
-): MapLayer[] {
+export function buildMapLayers(scene: MapScene, { colors, isBold }: LayerOptions): MapLayer[] {
   const widths = isBold ? BOLD_STROKE_WIDTHS : STROKE_WIDTHS;
   const buildStroke = (id: keyof typeof widths, d: string) => ({
     id,
@@ -41,7 +37,7 @@ export function buildMapLayers(
     buildStroke("coastalHalo", scene.coastPath),
     { id: "land", d: scene.landPath, fill: colors.land },
     buildStroke("coastline", scene.coastPath),
-    buildStroke("graticule", graticulePath),
+    buildStroke("graticule", scene.graticulePath),
     buildStroke("trackCasing", scene.recordedPath),
     {
       ...track,

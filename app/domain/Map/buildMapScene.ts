@@ -2,6 +2,7 @@ import type { CoastlineLevel } from "../../types/coastline";
 import type { Viewport } from "../../types/map";
 import type { TrackDay } from "../../types/track";
 import { buildCoastlinePaths } from "./buildCoastlinePaths";
+import { buildGraticule } from "./buildGraticule";
 import { buildTrackPaths } from "./buildTrackPaths";
 import { selectLandRings } from "./coastlineTiles";
 
@@ -12,6 +13,7 @@ const MAX_COASTLINE_VERTEX_COUNT = 8000;
 export interface MapScene {
   landPath: string;
   coastPath: string;
+  graticulePath: string;
   recordedPath: string;
   estimatedPath: string;
   vertexCount: number;
@@ -25,5 +27,10 @@ export function buildMapScene(
   const track = buildTrackPaths(trackDays, viewport);
   const maxVertexCount = Math.min(MAX_COASTLINE_VERTEX_COUNT, MAX_SCENE_VERTEX_COUNT - track.vertexCount);
   const coastline = buildCoastlinePaths(selectLandRings(coastlineLevels, viewport, maxVertexCount), viewport);
-  return { ...coastline, ...track, vertexCount: coastline.vertexCount + track.vertexCount };
+  return {
+    ...coastline,
+    ...track,
+    graticulePath: buildGraticule(viewport).path,
+    vertexCount: coastline.vertexCount + track.vertexCount,
+  };
 }

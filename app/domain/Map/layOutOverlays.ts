@@ -8,6 +8,8 @@ import { addOverscan, projectPosition } from "./projection";
 
 /** A pin stands above its position, so that it hides neither the ship nor a site. */
 export const PIN_BOX: Rectangle = { x: -22, y: -54, width: 44, height: 54 };
+/** The pin without its pointer, beside which a label fits. */
+const PIN_HEAD_BOX = { ...PIN_BOX, height: 42 };
 const EDGE_MARGIN = 4;
 
 export interface GraticuleLabel {
@@ -29,7 +31,7 @@ export function layOutOverlays(viewport: Viewport, { sites, pinIndex, fontSize, 
   const pins = pinIndex.getPins(addOverscan(viewport));
   const occupiedBoxes = [
     ...obstacles,
-    ...pins.map((pin) => moveBox(PIN_BOX, projectPosition(viewport, pin))),
+    ...pins.map((pin) => moveBox(PIN_HEAD_BOX, projectPosition(viewport, pin))),
   ];
   const siteLayouts = layOutSites(sites, viewport, fontSize, occupiedBoxes);
   occupiedBoxes.push(...siteLayouts.flatMap(getSiteBoxes));

@@ -5,7 +5,6 @@ import type { Coordinates } from "../../types/position";
 import type { Units } from "../../types/settings";
 import type { TrackDay } from "../../types/track";
 import { escapeXml } from "../../utils/escapeXml";
-import { buildGraticule } from "./buildGraticule";
 import { buildMapLayers } from "./buildMapLayers";
 import { buildMapScene } from "./buildMapScene";
 import { buildScaleBar } from "./buildScaleBar";
@@ -60,7 +59,7 @@ export function renderRouteSvg(options: RouteSvgOptions): string {
   const camera = fitCamera(options.focus ?? [...getTrackCorners(trackDays), ...sites], options, FIT_OPTIONS);
   const viewport = { ...camera, width, height };
   const scene = buildMapScene(viewport, coastlineLevels, trackDays);
-  const layers = buildMapLayers(scene, { colors, graticulePath: buildGraticule(viewport).path });
+  const layers = buildMapLayers(scene, { colors });
   // The id becomes a class, because one document can embed several maps.
   const paths = layers.map(({ id, ...attributes }) => renderElement("path", { class: id, ...attributes }));
   const footerBox = { x: 0, y: height - FOOTER_HEIGHT, width, height: FOOTER_HEIGHT };

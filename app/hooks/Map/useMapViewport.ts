@@ -11,7 +11,7 @@ import { useMapGesture } from "./useMapGesture";
 export const SHIP_VIEW_WIDTH_KM = 140;
 const SELECTION_VIEW_WIDTH_KM = 30;
 /** Leaves room for a pin at the top and the controls at the right. */
-const MARGINS = { top: 72, right: 84, bottom: 12, left: 44 };
+const MARGINS = { top: 72, right: 96, bottom: 12, left: 44 };
 
 interface MapViewportOptions {
   size: Size;

@@ -1,4 +1,4 @@
-import { useDeferredValue, useMemo } from "react";
+import { useMemo } from "react";
 
 import { useTheme } from "../../contexts/ThemeContext";
 import { createSquare } from "../../domain/Map/boxes";
@@ -28,9 +28,7 @@ export function useOverlayLayout(
   { visibility, panelHeight, controlsSize }: OverlayOptions,
 ) {
   const fontSize = LABEL_FONT_SIZE * useTheme().textScale;
-  // Clustering thousands of sightings is slow, so the map first appears without pins.
-  const deferredSightings = useDeferredValue(sightings, []);
-  const pinIndex = useMemo(() => createPinIndex(deferredSightings), [deferredSightings]);
+  const pinIndex = useMemo(() => createPinIndex(sightings), [sightings]);
 
   const layout = useMemo(() => {
     const { width, height } = viewport;

@@ -26,7 +26,11 @@ export const scenarios: Scenario[] = [
   { ...buildMapScenario("map-new-voyage"), initialData: "emptyVoyage" },
   buildMapScenario("map-following"),
   buildMapScenario("map-whole-voyage", "Show the whole voyage"),
-  buildMapScenario("map-selected-sighting", "5 sightings", "Sighting: Killer Whale"),
+  {
+    name: "map-selected-sighting",
+    initialData: "sampleVoyage",
+    runSteps: (app) => app.pressControls("My Sightings", /^Leopard Seal ·/, /^\d+°/),
+  },
   buildMapScenario("map-selected-site", "Neko Harbour, landing site"),
   buildMapScenario("map-layers", "Map layers and key"),
   { name: "map-pin-list", initialData: "sampleVoyage", runSteps: (app) => openPinList(app, 3) },
