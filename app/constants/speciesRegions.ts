@@ -1,7 +1,7 @@
 import type { SpeciesRegion } from "../types/species";
 
 export const SPECIES_REGION_LABELS: Record<SpeciesRegion, string> = {
-  drake: "Drake Passage and Beagle Channel",
+  drake: "Drake and Beagle Channel",
   peninsula: "Antarctic Peninsula",
   weddell: "Weddell Sea",
   "south-georgia": "South Georgia",

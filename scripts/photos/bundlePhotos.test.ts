@@ -113,6 +113,10 @@ describe.each([
   });
 });
 
+it("rejects a credits.csv with no rows", async () => {
+  await expect(bundleRows()).rejects.toThrow("lists no photos");
+});
+
 it("reports a directory without credits.csv", async () => {
   await expect(bundlePhotos(resolvePath("source"), projectDirectory)).rejects.toThrow(
     "credits.csv does not exist",

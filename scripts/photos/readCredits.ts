@@ -15,7 +15,7 @@ export interface PhotoCredit {
 }
 
 const requiredCellSchema = z.string("is required");
-const captionCellSchema = requiredCellSchema.transform((text) => text.replace(/\s+/g, " "));
+const captionCellSchema = requiredCellSchema.transform((text) => text.replace(/[\s\p{Cc}]+/gu, " ").trim());
 
 function isFile(filePath: string): boolean {
   return statSync(filePath, { throwIfNoEntry: false })?.isFile() ?? false;
@@ -39,5 +39,6 @@ export function readCredits(sourceDirectory: string): PhotoCredit[] {
     errors.push(`${rowLabel}: ${reason}`),
   );
   if (errors.length > 0) throw new Error(errors.join("\n"));
+  if (credits.length === 0) throw new Error(`${creditsPath} lists no photos.`);
   return credits;
 }

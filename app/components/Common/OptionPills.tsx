@@ -62,7 +62,7 @@ const createStyles = (theme: Theme) =>
   StyleSheet.create({
     wrappingContent: { flexDirection: "row", flexWrap: "wrap", columnGap: 8 },
     scrollingContent: { gap: 8, paddingHorizontal: SPACING.gutter },
-    target: { minHeight: TOUCH_TARGETS.standard, justifyContent: "center" },
+    target: { maxWidth: "100%", minHeight: TOUCH_TARGETS.standard, justifyContent: "center" },
     pill: {
       paddingHorizontal: 16,
       paddingVertical: theme.isOutdoor ? 7 : 9,

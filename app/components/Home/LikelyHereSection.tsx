@@ -14,7 +14,7 @@ import { SectionTitle } from "../Common/SectionTitle";
 import { SpeciesCard } from "../Species/SpeciesCard";
 
 const CARD_COUNT = 8;
-const CARD_WIDTH = 148;
+const CARD_WIDTH = 140;
 
 function describeLocality({ region, site }: Locality): string {
   if (!region) return "The wildlife that most voyages meet";
@@ -50,6 +50,7 @@ export function LikelyHereSection() {
         {likelySpecies.slice(0, CARD_COUNT).map((species) => (
           <SpeciesCard
             key={species.id}
+            isCompact
             species={species}
             isSeen={seenSpeciesIds.has(species.id)}
             style={cardStyle}

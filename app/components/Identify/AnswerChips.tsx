@@ -62,7 +62,7 @@ export function AnswerChips({
               key={questionId}
               label={label}
               accessibleLabel={`${label}. Change ${topic}`}
-              icon="pencil"
+              icon="create-outline"
               tone={answerLabels[questionId] ? "primary" : "neutral"}
               onPress={() => dispatchAction({ type: "revise", questionId })}
             />

@@ -32,7 +32,7 @@ export function QuestionPage({ questionId, questionnaire, matches }: QuestionPag
 
   return (
     <Screen
-      title="What did I see?"
+      title="Identify"
       subtitle={progressText}
       footer={
         <Row>

@@ -31,7 +31,7 @@ export function ResultsPage({ questionnaire, matches, locality, onRegionChange }
   const description = joinParts(...Object.values(getAnswerLabels(questionnaire.answers)));
 
   return (
-    <Screen title="What did I see?" subtitle="Most likely first">
+    <Screen title="Matches" subtitle="Most likely first">
       <AnswerChips questionnaire={questionnaire} region={locality.region} onRegionChange={onRegionChange} />
       {!hasExactMatch && (
         <Banner

@@ -52,5 +52,5 @@ const styles = StyleSheet.create({
   options: { gap: SPACING.gap },
   option: { flexDirection: "row", gap: SPACING.gap },
   picture: { width: 112, minHeight: 80, borderRadius: RADII.control },
-  text: { flex: 1, justifyContent: "center", gap: 2, paddingVertical: 4 },
+  text: { flex: 1, justifyContent: "center", gap: 2, paddingVertical: 4, paddingRight: 8 },
 });

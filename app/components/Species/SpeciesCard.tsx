@@ -14,10 +14,12 @@ import { SpeciesImage } from "./SpeciesImage";
 interface SpeciesCardProps {
   species: Species;
   isSeen: boolean;
+  /** Omits the scientific name, for a narrow card. */
+  isCompact?: boolean;
   style?: StyleProp<ViewStyle>;
 }
 
-export function SpeciesCard({ species, isSeen, style }: SpeciesCardProps) {
+export function SpeciesCard({ species, isSeen, isCompact, style }: SpeciesCardProps) {
   const navigation = useAppNavigation();
   const styles = useThemedStyles(createStyles);
   return (
@@ -38,9 +40,11 @@ export function SpeciesCard({ species, isSeen, style }: SpeciesCardProps) {
           {SPECIES_GROUP_LABELS[species.group].singular}
         </AppText>
         <AppText variant="cardTitle">{species.commonName}</AppText>
-        <AppText variant="caption" color="textSecondary" isItalic>
-          {species.scientificName}
-        </AppText>
+        {!isCompact && (
+          <AppText variant="caption" color="textSecondary" isItalic>
+            {species.scientificName}
+          </AppText>
+        )}
       </View>
     </Card>
   );
