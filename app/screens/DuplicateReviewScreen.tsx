@@ -44,8 +44,8 @@ export function DuplicateReviewScreen({ navigation }: ScreenProps<"DuplicateRevi
         contentContainerStyle={{ ...styles.content, ...bottomPadding }}
         ListHeaderComponent={
           <AppText variant="secondary" color="textSecondary">
-            Logged on different phones within 10 minutes and 1 km. A marked group counts once, at its highest
-            count. Nothing is deleted.
+            Logged on different phones within 10&nbsp;minutes and 1&nbsp;km. A marked group counts once, at
+            its highest count. Nothing is deleted.
           </AppText>
         }
         renderItem={({ item }) => (

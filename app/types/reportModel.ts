@@ -58,7 +58,7 @@ export interface ReportChecklist {
   isCompleted: boolean;
   tickedCount: number;
   skippedCount: number;
-  openCount: number;
+  openRequiredCount: number;
   checks: ReportCheck[];
 }
 

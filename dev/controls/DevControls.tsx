@@ -20,6 +20,7 @@ export function DevControls({ actions }: DevControlsProps) {
   const [isOpen, setIsOpen] = useState(false);
   const commands = [
     { title: "Load sample voyage", run: actions.loadSampleVoyage },
+    { title: "Add duplicate sightings", run: actions.addDuplicateSightings },
     { title: `Unlock guide (PIN ${TEST_GUIDE_PIN})`, run: actions.unlockGuideMode },
     { title: "Advance 31 minutes", run: () => actions.advanceClock(31 * MINUTE_MS) },
     { title: "Advance 1 day", run: () => actions.advanceClock(DAY_MS) },

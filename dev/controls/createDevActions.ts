@@ -1,6 +1,7 @@
 import type { Stores } from "../../app/stores/createStores";
 import type { LocationStatus } from "../../app/types/position";
 import type { DevEnvironment } from "../devEnvironment";
+import { addDuplicateSightings } from "../fixtures/addDuplicateSightings";
 import { TEST_GUIDE_PIN } from "../fixtures/guidePin";
 import { loadSampleVoyage } from "../fixtures/loadSampleVoyage";
 
@@ -18,6 +19,7 @@ export function createDevActions(
   return {
     setLocationStatus,
     advanceClock: services.clock.advanceTime,
+    addDuplicateSightings: () => addDuplicateSightings(services, stores),
     loadSampleVoyage: () => loadSampleVoyage(services, stores),
 
     async unlockGuideMode(): Promise<void> {

@@ -1,4 +1,4 @@
-import { mkdtempSync, rmSync, writeFileSync } from "node:fs";
+import { mkdtempSync, readdirSync, rmSync, writeFileSync } from "node:fs";
 import { tmpdir } from "node:os";
 import path from "node:path";
 
@@ -84,6 +84,15 @@ it.each(["sync.zip", "journey.zip"])(
     const options = parseReplayOptions(["--import", path.join(directory, fileName)]);
 
     expect(await replayVoyage(options, jest.fn())).toEqual(figures);
+  },
+);
+
+it.each(["report.zip", "report.html", "track.gpx", "ebird.csv", "darwin-core.csv"])(
+  "writes %s",
+  async (fileName) => {
+    await replayLines("--track", TRACK_LINES, ["--output-directory", directory]);
+
+    expect(readdirSync(directory)).toContain(fileName);
   },
 );
 

@@ -9,6 +9,7 @@ import { writeArchive } from "../../app/services/Sync/writeArchive";
 import { buildExportPayload } from "../../app/stores/buildExportPayload";
 import type { SyncKind } from "../../app/types/sync";
 import type { ReplayDevice } from "./replayDevice";
+import { writeReportFiles } from "./writeReportFiles";
 
 const ARCHIVE_PATH = `${TEMPORARY_DIRECTORY}/replay.zip`;
 
@@ -28,4 +29,5 @@ export async function writeOutputFiles(device: ReplayDevice, outputDirectory: st
   mkdirSync(outputDirectory, { recursive: true });
   await writeSyncFiles(device, "team", path.join(outputDirectory, "sync"));
   await writeSyncFiles(device, "journey", path.join(outputDirectory, "journey"));
+  await writeReportFiles(device, outputDirectory);
 }

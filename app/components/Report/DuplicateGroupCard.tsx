@@ -13,9 +13,12 @@ import { useVoyageRecords } from "../../hooks/Voyage/useVoyageRecords";
 import { markDuplicates, unmarkDuplicates } from "../../stores/duplicateActions";
 import type { Sighting } from "../../types/sighting";
 import { formatNumber, joinParts } from "../../utils/formatText";
+import { AppText } from "../Common/AppText";
 import { Button } from "../Common/Button";
+import { ChipButton } from "../Common/ChipButton";
 import { Icon } from "../Common/Icon";
 import { ListCard } from "../Common/ListCard";
+import { Row } from "../Common/Row";
 import { SpeciesThumbnail } from "../Species/SpeciesThumbnail";
 import { ReportRow } from "./ReportRow";
 
@@ -50,6 +53,7 @@ export function DuplicateGroupCard({ group }: DuplicateGroupCardProps) {
       <ReportRow
         key={sighting.id}
         picture={isMarked && markIcon}
+        maxLineCount={2}
         title={getObserverName(sighting)}
         detail={joinParts(
           toShipTime(utcOffsets, sighting.observedAt),
@@ -85,12 +89,18 @@ export function DuplicateGroupCard({ group }: DuplicateGroupCardProps) {
           />
         )}
         {status !== "unmarked" && (
-          <Button
-            label="Count separately"
-            icon="arrow-undo"
-            variant="neutral"
-            onPress={unmarking.runAction}
-          />
+          <Row isWrapping style={styles.markRow}>
+            <AppText variant="label" color="success">
+              {isMarked ? "Marked" : "Partly marked"}
+            </AppText>
+            <ChipButton
+              label="Undo"
+              accessibleLabel="Undo marking"
+              icon="arrow-undo"
+              tone="neutral"
+              onPress={unmarking.runAction}
+            />
+          </Row>
         )}
       </View>
     </ListCard>
@@ -99,4 +109,5 @@ export function DuplicateGroupCard({ group }: DuplicateGroupCardProps) {
 
 const styles = StyleSheet.create({
   actions: { gap: 8, padding: SPACING.gap },
+  markRow: { justifyContent: "space-between", paddingHorizontal: 4 },
 });

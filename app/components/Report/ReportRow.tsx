@@ -14,10 +14,20 @@ interface ReportRowProps {
   /** A figure at the right. */
   value?: string;
   picture?: ReactNode;
+  /** Truncates `title` and `detail`, for a row that opens their full text. */
+  maxLineCount?: number;
   onPress?(): void;
 }
 
-export function ReportRow({ overline, title, detail, value, picture, onPress }: ReportRowProps) {
+export function ReportRow({
+  overline,
+  title,
+  detail,
+  value,
+  picture,
+  maxLineCount,
+  onPress,
+}: ReportRowProps) {
   const rowProps = { "aria-label": joinParts(title, value, overline, detail), style: styles.row };
   const content = (
     <>
@@ -28,9 +38,11 @@ export function ReportRow({ overline, title, detail, value, picture, onPress }: 
             {overline}
           </AppText>
         ) : null}
-        <AppText variant="button">{title}</AppText>
+        <AppText variant="button" numberOfLines={maxLineCount}>
+          {title}
+        </AppText>
         {detail ? (
-          <AppText variant="secondary" color="textSecondary">
+          <AppText variant="secondary" color="textSecondary" numberOfLines={maxLineCount}>
             {detail}
           </AppText>
         ) : null}

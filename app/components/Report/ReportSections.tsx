@@ -28,7 +28,7 @@ function renderChecklistRow({
   isCompleted,
   tickedCount,
   skippedCount,
-  openCount,
+  openRequiredCount,
 }: ReportChecklist) {
   return (
     <ReportRow
@@ -37,7 +37,7 @@ function renderChecklistRow({
       detail={joinParts(
         `${tickedCount} ticked`,
         `${skippedCount} skipped`,
-        openCount > 0 && `${openCount} unticked`,
+        openRequiredCount > 0 && `${openRequiredCount} left`,
       )}
     />
   );

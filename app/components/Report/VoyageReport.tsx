@@ -71,8 +71,10 @@ export function VoyageReport({ voyage }: VoyageReportProps) {
     />
   );
 
+  // The key scrolls a new report to its top.
   return (
     <Screen
+      key={report?.generatedAt}
       {...header}
       footer={report ? <ShareReportButtons report={report} freshness={freshness} /> : generateButton}
     >
@@ -95,7 +97,7 @@ export function VoyageReport({ voyage }: VoyageReportProps) {
       <OpenExportSection
         voyage={voyage}
         sightings={sightings}
-        description="Every sighting on this phone, as it stands now."
+        description="Every sighting now on this phone."
       />
     </Screen>
   );

@@ -10,6 +10,7 @@ import { buildMapScene } from "./buildMapScene";
 import { buildScaleBar } from "./buildScaleBar";
 import { createPadding, fitCamera } from "./camera";
 import { getTextOrigin, LABEL_FONT_SIZE, layOutSites, type SiteLayout } from "./layOutSites";
+import { projectPosition } from "./projection";
 import { PATH_UNITS_PER_PIXEL } from "./svgPath";
 import { getTrackCorners } from "./trackGeometry";
 
@@ -38,19 +39,31 @@ function renderLabel(text: string, origin: ScreenPoint, textAnchor: string, colo
   return renderElement("text", { ...origin, textAnchor, fill: colors.label, ...outline }, escapeXml(text));
 }
 
-function renderSite({ point, label }: SiteLayout, colors: MapColors): string {
-  const marker = renderElement("circle", {
+function renderSiteMarker({ x, y }: ScreenPoint, colors: MapColors): string {
+  return renderElement("circle", {
+    cx: x,
+    cy: y,
     r: 5,
     fill: colors.site,
     stroke: colors.labelOutline,
     strokeWidth: 2,
   });
-  const text = label ? renderLabel(label.text, getTextOrigin(label), label.textAnchor, colors) : "";
-  return renderElement(
-    "g",
-    { transform: `translate(${point.x} ${point.y})`, fontWeight: 600 },
-    marker + text,
-  );
+}
+
+function renderSiteLabel({ point, label }: SiteLayout, colors: MapColors): string {
+  if (!label) return "";
+  const text = renderLabel(label.text, getTextOrigin(label), label.textAnchor, colors);
+  return renderElement("g", { transform: `translate(${point.x} ${point.y})`, fontWeight: 600 }, text);
+}
+
+/** Returns how many times closer a map of `sites` alone is than one that also fits the track. */
+export function getSiteMagnification(
+  size: Size,
+  trackDays: readonly TrackDay[],
+  sites: readonly MapSite[],
+): number {
+  const getZoom = (positions: readonly Coordinates[]) => fitCamera(positions, size, FIT_OPTIONS).zoom;
+  return sites.length === 0 ? 1 : 2 ** (getZoom(sites) - getZoom([...getTrackCorners(trackDays), ...sites]));
 }
 
 /** Returns a standalone SVG document that fits the track and `sites`, with a scale bar and the map's credit. */
@@ -71,7 +84,11 @@ export function renderRouteSvg(options: RouteSvgOptions): string {
     ` font-family="Inter, sans-serif" font-size="${LABEL_FONT_SIZE}" stroke-linecap="round" stroke-linejoin="round">`,
     renderElement("rect", { width, height, fill: colors.sea }),
     renderElement("g", { transform: `scale(${1 / PATH_UNITS_PER_PIXEL})` }, paths.join("")),
-    ...layOutSites(sites, viewport, LABEL_FONT_SIZE, [footerBox]).map((layout) => renderSite(layout, colors)),
+    // A printed map cannot be zoomed, so a site keeps its marker even where its label has no room.
+    ...sites.map((site) => renderSiteMarker(projectPosition(viewport, site), colors)),
+    ...layOutSites(sites, viewport, LABEL_FONT_SIZE, [footerBox]).map((layout) =>
+      renderSiteLabel(layout, colors),
+    ),
     renderElement("rect", { x: 10, y: height - 11, width: scaleBar.width, height: 2, fill: colors.label }),
     renderLabel(scaleBar.label, { x: 10, y: height - 16 }, "start", colors),
     renderElement("g", { fontSize: 9 }, credit),

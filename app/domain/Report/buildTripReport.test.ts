@@ -102,7 +102,7 @@ describe("landings and checklists", () => {
     await addChecklist(device, await addLanding(device), { entries });
 
     expect((await generateReport(device)).checklists).toMatchObject([
-      { isCompleted: true, tickedCount: 1, skippedCount: 1, openCount: 0 },
+      { isCompleted: true, tickedCount: 1, skippedCount: 1, openRequiredCount: 0 },
     ]);
   });
 

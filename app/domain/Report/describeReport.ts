@@ -47,7 +47,7 @@ function formatPersonCounts({ passengerCount, staffCount, crewCount }: PersonCou
 }
 
 export function describeHeadcount({ landed, returned, isBalanced }: ReportHeadcount): string {
-  if (isBalanced) return `${formatPersonCounts(landed)}, all back`;
+  if (isBalanced) return `${formatPersonCounts(landed)}, all\u00a0back`;
   return `Out: ${formatPersonCounts(landed)}\nBack: ${formatPersonCounts(returned)}`;
 }
 
@@ -60,7 +60,10 @@ export function listKeyFigures(report: ReportModel, units: Units): { value: stri
       label: `${UNIT_SYSTEMS[units].distanceSymbol} sailed`,
     },
     { value: formatNumber(landings.length), label: pluralize(landings.length, "Landing") },
-    { value: `${completedCount} of ${checklists.length}`, label: "Checklists done" },
+    {
+      value: checklists.length > 0 ? `${completedCount} of ${checklists.length}` : "0",
+      label: "Checklists done",
+    },
     { value: formatNumber(totals.speciesCount), label: "Species" },
     { value: formatNumber(totals.sightingCount), label: pluralize(totals.sightingCount, "Sighting") },
     { value: formatNumber(totals.animalCount), label: pluralize(totals.animalCount, "Animal") },

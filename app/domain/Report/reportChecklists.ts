@@ -32,7 +32,8 @@ export function locateRuns(records: ReportRecords, activities: readonly ReportAc
 }
 
 export function toReportChecklist(locatedRun: LocatedRun): ReportChecklist {
-  const { run, date, time, name, isCompleted, tickedCount, skippedCount, items } = locatedRun;
+  const { run, date, time, name, isCompleted, tickedCount, skippedCount, openRequiredCount, items } =
+    locatedRun;
   return {
     id: run.id,
     date,
@@ -41,7 +42,7 @@ export function toReportChecklist(locatedRun: LocatedRun): ReportChecklist {
     isCompleted,
     tickedCount,
     skippedCount,
-    openCount: items.length - tickedCount - skippedCount,
+    openRequiredCount,
     checks: items.map(({ id, text, required, state, checkedAt, skipReason, guideName }) => ({
       id,
       text,

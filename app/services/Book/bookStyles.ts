@@ -2,7 +2,8 @@ import { STANDARD_THEME } from "../../constants/theme";
 
 const { colors, gradients, speciesBackground } = STANDARD_THEME;
 
-// Heights follow from the width through aspect ratios, so that a page fills alike in WebKit and Chromium.
+// The cover's height follows from its width, so that it fills a page in both WebKit and Chromium.
+// A photo's width follows from its height, so that an upright one is not cropped.
 export const BOOK_STYLES = `
   @page :first { @bottom-right { content: none; } }
   .page { break-after: page; }
@@ -19,7 +20,7 @@ export const BOOK_STYLES = `
   .cover h1::after { content: ""; display: block; width: 64px; margin-top: 18px; border-top: 4px solid ${colors.primary}; }
   .cover p { font-size: 17px; }
 
-  .figures { margin-bottom: 12px; }
+  .figures { margin-bottom: 16px; }
   .figure { padding: 14px; border-radius: 12px; font-size: 12px; color: ${colors.onFill}; }
   .figure strong { display: block; font-size: 25px; letter-spacing: -0.5px; }
   .figure:nth-child(1) { background: ${gradients.blue[0]}; }
@@ -28,17 +29,22 @@ export const BOOK_STYLES = `
   .figure:nth-child(4) { background: ${gradients.indigo[0]}; }
 
   .day { margin-bottom: 28px; }
-  .day > * + * { margin-top: 12px; }
+  .day-note, .diary { margin-top: 12px; }
   .day header { padding-top: 14px; border-top: 2px solid ${colors.primary}; }
   .day header .secondary { font-size: 13px; }
   .diary { font: 15px/1.6 Georgia, serif; }
-  .photos img { aspect-ratio: 4 / 3; object-fit: cover; border-radius: 10px; }
-  .photos figure:only-child img { aspect-ratio: 3 / 2; }
+  .photos { justify-content: center; margin-top: 12px; }
+  .photos figure { flex: 0 1 auto; }
+  .photos img { width: auto; max-width: 100%; height: 255px; object-fit: cover; border-radius: 10px; }
+  .photos figure:only-child img { height: 360px; }
+  .photos figcaption { width: 0; min-width: 100%; }
   figcaption { margin-top: 4px; }
 
   .picture { aspect-ratio: 1; overflow: hidden; border-radius: 10px; background: linear-gradient(${speciesBackground.join(", ")}); }
   .tally { margin-top: 12px; font-size: 9px; line-height: 1.25; }
-  .tally figure, .species figure { flex: 0 0 calc(25% - 7.5px); }
-  .species { margin-bottom: 14px; }
-  .species strong { font-size: 12px; }
+  .tally figure { flex: 0 0 calc(25% - 10px); }
+  .tally strong { display: block; }
+  .species { margin-bottom: 12px; font-size: 9px; }
+  .species figure { flex: 0 0 calc(20% - 8px); }
+  .species strong { font-size: 10.5px; }
 `;

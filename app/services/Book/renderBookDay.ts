@@ -51,16 +51,15 @@ function renderOtherSightings({ tally, sightings }: JourneyDay): HtmlContent {
     (entry) => `${getSightingName(entry)}\u00a0×\u00a0${formatNumber(entry.count)}`,
   );
   return (
-    entries.length > 0 && html`<p class="secondary"><strong>Also seen:</strong> ${entries.join(", ")}</p>`
+    entries.length > 0 &&
+    html`<p class="day-note secondary"><strong>Also seen:</strong> ${entries.join(", ")}</p>`
   );
 }
 
-function renderPhotos(book: BookContent, day: JourneyDay): HtmlContent {
-  const photos = book.photos.filter(({ date }) => date === day.date);
-  const omittedCount = listDayPhotos(day).length - photos.length;
+function renderPhotoRows({ voyage }: BookContent, photos: BookContent["photos"]): Html[] {
   const figures = photos.map(({ uri, sighting }, index) => {
     const isFirstOfSighting = photos[index - 1]?.sighting !== sighting;
-    const time = toShipTime(book.voyage.utcOffsets, sighting.observedAt);
+    const time = toShipTime(voyage.utcOffsets, sighting.observedAt);
     return html`<figure>
       <img src="${uri}" alt="" />
       <figcaption>
@@ -69,19 +68,25 @@ function renderPhotos(book: BookContent, day: JourneyDay): HtmlContent {
       </figcaption>
     </figure>`;
   });
-  return [
-    splitIntoChunks(figures, PHOTOS_PER_ROW).map(
-      (row) => html`<div class="unbroken"><div class="photos columns">${row}</div></div>`,
-    ),
-    omittedCount > 0 &&
-      html`<p class="secondary italic">${formatCount(omittedCount, "photo")} from this day not printed</p>`,
-  ];
+  return splitIntoChunks(figures, PHOTOS_PER_ROW).map(
+    (row) => html`<div class="unbroken"><div class="photos columns">${row}</div></div>`,
+  );
 }
 
+/** The heading, the diary and the first photos stay on one page. */
 export function renderBookDay(book: BookContent, day: JourneyDay): Html {
-  const diaryText = day.diaryText.trim();
+  const photos = book.photos.filter(({ date }) => date === day.date);
+  const omittedCount = listDayPhotos(day).length - photos.length;
+  const omissionNote = `${formatCount(omittedCount, "photo")} from this day not printed`;
+  const [firstPhotoRow, ...otherPhotoRows] = renderPhotoRows(book, photos);
+  const opening = [
+    renderDayHeader(book, day),
+    renderOtherSightings(day),
+    day.diaryText.trim() && html`<p class="diary">${renderLines(day.diaryText)}</p>`,
+    firstPhotoRow,
+  ];
   return html`<section class="day">
-    ${renderDayHeader(book, day)} ${renderOtherSightings(day)}
-    ${diaryText && html`<p class="diary">${renderLines(diaryText)}</p>`} ${renderPhotos(book, day)}
+    <div class="unbroken">${opening}</div>
+    ${otherPhotoRows} ${omittedCount > 0 && html`<p class="day-note secondary italic">${omissionNote}</p>`}
   </section>`;
 }

@@ -13,7 +13,7 @@ import { renderBookDay } from "./renderBookDay";
 import { renderSpeciesFigure } from "./renderSpeciesFigure";
 
 const ROUTE_MAP_SIZE = { width: 660, height: 770 };
-const SPECIES_PER_ROW = 4;
+const SPECIES_PER_ROW = 5;
 /** A longer voyage name is set smaller, so that it fits the cover. */
 const MAX_LARGE_TITLE_LENGTH = 32;
 
@@ -38,10 +38,11 @@ function renderOverview({ journey, units }: BookContent): Html {
     { value: formatNumber(landingCount), label: pluralize(landingCount, "Landing") },
     { value: southernmostLat === null ? "–" : formatLatitude(southernmostLat, 0), label: "Furthest south" },
   ]);
-  return html`<section class="page">
+  const hasMap = trackDays.length + sites.length > 0;
+  return html`<section class="${hasMap && "page"}">
     <p class="overline">The voyage</p>
-    <h2>Where we sailed</h2>
-    ${figures} ${renderMap({ ...ROUTE_MAP_SIZE, trackDays, sites, units })}
+    <h2>At a glance</h2>
+    ${figures} ${hasMap && renderMap({ ...ROUTE_MAP_SIZE, trackDays, sites, units })}
   </section>`;
 }
 

@@ -28,8 +28,10 @@ export const TABLE_STYLES = `
     .table { display: table; }
     .table-block, table { display: contents; }
     .table-block + .table-block thead { display: none; }
+    /* Reserves room for the header and the first row below the caption. */
+    caption { padding-bottom: 90px; margin-bottom: -90px; }
   }
-  caption { text-align: left; break-inside: avoid; break-after: avoid; }
+  caption { text-align: left; break-inside: avoid; }
   th, td { padding: 5px 6px; text-align: left; vertical-align: top; }
   th { font-size: 9.5px; vertical-align: bottom; color: ${colors.textSecondary}; background: ${colors.control}; }
   td { border-bottom: 1px solid ${colors.border}; }

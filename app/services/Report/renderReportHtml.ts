@@ -1,4 +1,5 @@
 import { STANDARD_THEME } from "../../constants/theme";
+import { getSiteMagnification } from "../../domain/Map/renderRouteSvg";
 import {
   describeRoute,
   formatGenerationTime,
@@ -28,6 +29,7 @@ const { colors } = STANDARD_THEME;
 
 const FULL_MAP_SIZE = { width: 730, height: 400 };
 const HALF_MAP_SIZE = { width: 360, height: 360 };
+const MIN_SITE_MAGNIFICATION = 2;
 
 const REPORT_STYLES = `
   header { padding-bottom: 14px; border-bottom: 3px solid ${colors.primary}; }
@@ -54,13 +56,14 @@ function renderTitleBlock(report: ReportModel): Html {
   </header>`;
 }
 
-/** Landing sites crowd together on a map of the whole crossing, so they get a second, closer map. */
+/** Landing sites crowd together on a map of the whole crossing, so they can get a second, closer map. */
 function renderRouteMaps({ route, landings }: ReportModel, units: Units): Html | undefined {
   const trackDays = route.map(toTrackDay);
   const sites = listVisitedSites(landings);
   const content = { trackDays, sites, units };
   if (trackDays.length === 0 && sites.length === 0) return undefined;
-  if (trackDays.length === 0 || sites.length === 0) return renderMap({ ...content, ...FULL_MAP_SIZE });
+  if (getSiteMagnification(HALF_MAP_SIZE, trackDays, sites) < MIN_SITE_MAGNIFICATION)
+    return renderMap({ ...content, ...FULL_MAP_SIZE });
   return html`<div class="columns">
     <div>${renderMap({ ...content, ...HALF_MAP_SIZE })}</div>
     <div>${renderMap({ ...content, ...HALF_MAP_SIZE, focus: sites })}</div>

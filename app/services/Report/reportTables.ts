@@ -91,7 +91,7 @@ export function renderChecklists(report: ReportModel): Html {
     },
     createNumberColumn("Ticked", 10, ({ tickedCount }) => tickedCount),
     createNumberColumn("Skipped", 10, ({ skippedCount }) => skippedCount),
-    createNumberColumn("Unticked", 10, ({ openCount }) => openCount),
+    createNumberColumn("Left to do", 10, ({ openRequiredCount }) => openRequiredCount),
   ]);
 }
 

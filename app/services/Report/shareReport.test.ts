@@ -212,6 +212,12 @@ describe("shareReportPdf", () => {
     expect(await exportHtml()).toContain("The totals exclude 2 duplicate sightings.");
   });
 
+  it("prints a note as text with its line break (R2)", async () => {
+    await addLanding(device, { notes: MARKUP_NOTE });
+
+    expect(await exportHtml()).toContain("=1+1 🐧 &#34;close&#34;<br />&#60;b&#62;very&#60;/b&#62;");
+  });
+
   it("turns no user text into markup (R2)", async () => {
     const text = MARKUP_NOTE;
     const [site] = BUNDLED_SITES;
