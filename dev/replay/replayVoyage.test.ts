@@ -73,6 +73,14 @@ it("reads a spreadsheet export with a title, semicolons and decimal commas", asy
   expect((await replayLines("--track", ["\ufeffShip track", "", ...lines])).figures.distanceNm).toBe(6);
 });
 
+it("warns when no sighting has a name", async () => {
+  const lines = ["observedAt,species,count", "2027-01-09T12:00:00Z,Snow Petrel,3"];
+
+  const { rejections } = await replayLines("--sightings", lines);
+
+  expect(rejections).toEqual([expect.stringContaining("no scientificName or commonName")]);
+});
+
 it("names the columns that a file lacks", async () => {
   await expect(replayLines("--track", [SIGHTINGS_HEADER])).rejects.toThrow("recordedAt, lat, lon");
 });

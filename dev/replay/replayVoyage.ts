@@ -89,6 +89,9 @@ export async function replayVoyage(
   const fixes = trackPath === undefined ? [] : readCsvRows(trackPath, trackRowSchema, skipRow);
   const sightingRows =
     sightingsPath === undefined ? [] : readCsvRows(sightingsPath, sightingRowSchema, skipRow);
+  if (sightingRows.length > 0 && !sightingRows.some((row) => row.scientificName ?? row.commonName)) {
+    reportRejection(`${sightingsPath} has no scientificName or commonName: every animal is unknown.`);
+  }
   const directory = mkdtempSync(path.join(tmpdir(), "iceblink-replay-"));
   try {
     const isImportOnly = importPaths.length > 0 && fixes.length + sightingRows.length === 0;

@@ -44,10 +44,6 @@ export function readCsvRows<Schema extends z.ZodObject<Record<string, z.ZodType>
   const requiredColumns = columns.filter((column) => !schema.shape[column]?.safeParse(undefined).success);
   const { rows, headerIndex } = parseTable(filePath, requiredColumns);
   const headings = (rows[headerIndex] ?? []).map(normalizeHeading);
-  for (const column of columns.filter((name) => !headings.includes(normalizeHeading(name)))) {
-    const hasDefault = schema.shape[column]?.parse(undefined) !== undefined;
-    if (!hasDefault) reportRejection(`${filePath} has no column ${column}: its cells count as empty.`);
-  }
 
   return rows.flatMap((row, rowIndex) => {
     const cellCount = row.findLastIndex((cell) => cell.trim() !== "") + 1;
