@@ -9,7 +9,7 @@ const AVIAN_INFLUENZA_ITEMS: ChecklistItem[] = [
 const BOOTS_ITEM: ChecklistItem = { id: "boots", text: "Boots cleaned, then disinfected", required: true };
 
 const VISIT_ITEMS: ChecklistItem[] = [
-  { id: "distance", text: "Distance from wildlife briefed: 5 m or more", required: true },
+  { id: "distance", text: "Distance from wildlife briefed (minimum 5 m)", required: true },
   { id: "ground-contact", text: "No sitting, kneeling or gear on the ground briefed", required: true },
   { id: "guide-ratio", text: "One guide for every 20 passengers", required: true },
   { id: "visitor-limit", text: "Visitor number limit respected", required: true },

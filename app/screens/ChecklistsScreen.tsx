@@ -1,7 +1,7 @@
 import { ChecklistSection } from "../components/Checklist/ChecklistSection";
+import { PlanLandingButton } from "../components/Checklist/PlanLandingButton";
 import { UnplannedLandingButton } from "../components/Checklist/UnplannedLandingButton";
 import { UnstartedLandingsSection } from "../components/Checklist/UnstartedLandingsSection";
-import { Button } from "../components/Common/Button";
 import { EmptyState } from "../components/Common/EmptyState";
 import { Screen } from "../components/Common/Screen";
 import { NoVoyageCard } from "../components/Guide/NoVoyageCard";
@@ -10,9 +10,8 @@ import { useLandingChecklists } from "../hooks/Checklist/useLandingChecklists";
 import { useActiveVoyage } from "../hooks/Voyage/useActiveVoyage";
 import { useShipTime } from "../hooks/Voyage/useShipTime";
 import { useRecords, useVoyageRecords } from "../hooks/Voyage/useVoyageRecords";
-import type { ScreenProps } from "../types/navigation";
 
-export function ChecklistsScreen({ navigation }: ScreenProps<"Checklists">) {
+export function ChecklistsScreen() {
   const voyage = useActiveVoyage();
   const { today } = useShipTime();
   const checklists = useLandingChecklists();
@@ -28,12 +27,7 @@ export function ChecklistsScreen({ navigation }: ScreenProps<"Checklists">) {
           title="No landings yet"
           message="Every landing on the schedule gets its own checklist and headcount."
         >
-          <Button
-            label="Plan a landing"
-            icon="calendar"
-            variant="outlined"
-            onPress={() => navigation.navigate("Schedule")}
-          />
+          <PlanLandingButton />
         </EmptyState>
       )}
       <ChecklistSection icon="shield-half" title="Open" checklists={checklists.filter(isChecklistOpen)} />

@@ -7,16 +7,20 @@ import { GuideToolsSection } from "../components/Guide/GuideToolsSection";
 import { NoVoyageCard } from "../components/Guide/NoVoyageCard";
 import { TodayCard } from "../components/Guide/TodayCard";
 import { isChecklistOpen } from "../domain/Checklist/landingChecklists";
+import { findNextItem } from "../domain/Schedule/scheduleTiming";
 import { formatDate, formatVoyageProgress } from "../domain/Time/formatTime";
 import { useLandingChecklists } from "../hooks/Checklist/useLandingChecklists";
 import { useActiveVoyage } from "../hooks/Voyage/useActiveVoyage";
 import { useShipTime } from "../hooks/Voyage/useShipTime";
+import { useRecords, useVoyageRecords } from "../hooks/Voyage/useVoyageRecords";
 import type { ScreenProps } from "../types/navigation";
 import { joinParts } from "../utils/formatText";
 
 export function GuideDashboardScreen({ navigation }: ScreenProps<"GuideDashboard">) {
   const voyage = useActiveVoyage();
-  const { today } = useShipTime();
+  const { utcOffsets, now, today } = useShipTime();
+  const landings = useRecords(useVoyageRecords().schedule).filter(({ type }) => type === "landing");
+  const nextLanding = findNextItem(landings, utcOffsets, now);
   const openChecklists = useLandingChecklists().filter(isChecklistOpen);
 
   return (
@@ -27,7 +31,7 @@ export function GuideDashboardScreen({ navigation }: ScreenProps<"GuideDashboard
       {openChecklists.map((checklist) => (
         <AshoreAlert key={checklist.run.id} checklist={checklist} />
       ))}
-      {voyage ? <TodayCard openChecklists={openChecklists} /> : <NoVoyageCard />}
+      {voyage ? <TodayCard nextLanding={nextLanding} openChecklists={openChecklists} /> : <NoVoyageCard />}
       <GradientTile
         layout="wide"
         gradient="raspberry"
@@ -36,7 +40,11 @@ export function GuideDashboardScreen({ navigation }: ScreenProps<"GuideDashboard
         subtitle="One tap for each sighting"
         onPress={() => navigation.navigate("QuickLog")}
       />
-      <ChecklistSection icon="shield-half" title="Open checklists" checklists={openChecklists} />
+      <ChecklistSection
+        icon="shield-half"
+        title="Open checklists"
+        checklists={openChecklists.filter(({ run }) => run.scheduleItemId !== nextLanding?.id)}
+      />
       <GuideToolsSection />
       <GuideSettingsSection />
     </Screen>

@@ -42,7 +42,7 @@ function VoyageQuickLog() {
   return (
     <Screen
       title="Quick Log"
-      subtitle="Tap for one · hold for a count"
+      subtitle="Tap for 1 · hold for more"
       footer={<QuickLogStatusBar quickLog={quickLog} todaySightings={todaySightings} />}
     >
       <QuickLogToolbar onPickSpecies={() => setIsPickingSpecies(true)} />

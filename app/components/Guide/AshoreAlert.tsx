@@ -1,7 +1,6 @@
 import type { LandingChecklist } from "../../domain/Checklist/landingChecklists";
 import { formatPersonCounts } from "../../domain/Headcount/formatHeadcount";
 import { useAppNavigation } from "../../hooks/Common/useAppNavigation";
-import { joinParts } from "../../utils/formatText";
 import { Banner } from "../Common/Banner";
 import { Button } from "../Common/Button";
 
@@ -10,17 +9,14 @@ interface AshoreAlertProps {
 }
 
 /** Renders nothing if nobody is ashore. */
-export function AshoreAlert({ checklist: { run, landing, name, headcount, ashoreCount } }: AshoreAlertProps) {
+export function AshoreAlert({ checklist: { run, name, headcount, ashoreCount } }: AshoreAlertProps) {
   const navigation = useAppNavigation();
   if (ashoreCount === 0) return null;
   return (
     <Banner
       icon="people"
       title={`${ashoreCount} still ashore · ${name}`}
-      message={joinParts(
-        formatPersonCounts(headcount.stillAshore),
-        landing?.endTime && `last boat ${landing.endTime}`,
-      )}
+      message={formatPersonCounts(headcount.stillAshore)}
     >
       <Button
         label="Open headcount"

@@ -1,65 +1,57 @@
 import { StyleSheet, View } from "react-native";
 
+import { RADII } from "../../constants/layout";
+import { useTheme } from "../../contexts/ThemeContext";
 import { formatLandingTime } from "../../domain/Checklist/landingChecklists";
-import { findNextItem, getStartInstant } from "../../domain/Schedule/scheduleTiming";
+import { getStartInstant } from "../../domain/Schedule/scheduleTiming";
 import { formatDuration } from "../../domain/Time/formatTime";
 import { getElapsedMs } from "../../domain/Time/instant";
+import { useLandingChecklists } from "../../hooks/Checklist/useLandingChecklists";
 import { useStartChecklist } from "../../hooks/Checklist/useStartChecklist";
-import { useAppNavigation } from "../../hooks/Common/useAppNavigation";
+import { useLandingSites } from "../../hooks/Sites/useLandingSites";
 import { useShipTime } from "../../hooks/Voyage/useShipTime";
-import { useRecords, useVoyageRecords } from "../../hooks/Voyage/useVoyageRecords";
+import type { ScheduleItem } from "../../types/schedule";
 import { joinParts } from "../../utils/formatText";
+import { ChecklistProgressBar } from "../Checklist/ChecklistProgressBar";
 import { AppText } from "../Common/AppText";
 import { Button } from "../Common/Button";
+import { Row } from "../Common/Row";
+import { MapExcerpt } from "../Map/MapExcerpt";
 
-interface LandingSummaryProps {
-  overline: string;
-  title: string;
-  detail: string;
+interface NextLandingSectionProps {
+  landing: ScheduleItem;
 }
 
-export function NextLandingSection() {
-  const navigation = useAppNavigation();
-  const startChecklist = useStartChecklist();
-  const { schedule, checklistRuns } = useVoyageRecords();
+export function NextLandingSection({ landing }: NextLandingSectionProps) {
+  const { isOutdoor } = useTheme();
   const { utcOffsets, now, today } = useShipTime();
-  const runs = useRecords(checklistRuns);
-  const landings = useRecords(schedule).filter(({ type }) => type === "landing");
-  const landing = findNextItem(landings, utcOffsets, now);
-
-  if (!landing) {
-    return (
-      <>
-        <LandingSummary
-          overline="Next landing"
-          title="None planned"
-          detail="Its checklist will start from here."
-        />
-        <Button
-          label="Plan a landing"
-          icon="calendar"
-          variant="outlined"
-          onPress={() => navigation.navigate("Schedule")}
-        />
-      </>
-    );
-  }
-
+  const startChecklist = useStartChecklist();
+  const site = useLandingSites().find(({ id }) => id === landing.landingSiteId);
+  const checklist = useLandingChecklists().find(({ run }) => run.scheduleItemId === landing.id);
   const remainingMs = getElapsedMs(now, getStartInstant(landing, utcOffsets));
-  const countdownText = landing.date === today && `in ${formatDuration(remainingMs)}`;
-  const hasRun = runs.some(({ scheduleItemId }) => scheduleItemId === landing.id);
+
   return (
     <>
-      <LandingSummary
-        overline={remainingMs > 0 ? joinParts("Next landing", countdownText) : "Landing now"}
-        title={landing.title}
-        detail={joinParts(
-          formatLandingTime(landing, today),
-          landing.endTime && `last boat ${landing.endTime}`,
-        )}
-      />
+      <Row accessible>
+        {site && !isOutdoor && <MapExcerpt markers={[{ kind: "site", position: site }]} style={styles.map} />}
+        <View style={styles.text}>
+          <AppText variant="overline" color="primaryText">
+            {joinParts(remainingMs > 0 && "Next", formatLandingTime(landing, today))}
+          </AppText>
+          <AppText variant="cardTitle" numberOfLines={3}>
+            {landing.title}
+          </AppText>
+          <AppText variant="secondary" color="textSecondary">
+            {joinParts(
+              remainingMs > 0 ? `In ${formatDuration(remainingMs)}` : "Under way",
+              landing.endTime && `last boat ${landing.endTime}`,
+            )}
+          </AppText>
+        </View>
+      </Row>
+      {checklist && <ChecklistProgressBar status={checklist} />}
       <Button
-        label={hasRun ? "Open checklist" : "Start checklist"}
+        label={checklist ? "Open checklist" : "Start checklist"}
         icon="shield-checkmark"
         variant="outlined"
         onPress={() => startChecklist(landing)}
@@ -68,22 +60,7 @@ export function NextLandingSection() {
   );
 }
 
-function LandingSummary({ overline, title, detail }: LandingSummaryProps) {
-  return (
-    <View accessible style={styles.summary}>
-      <AppText variant="overline" color="primaryText">
-        {overline}
-      </AppText>
-      <AppText variant="statistic" numberOfLines={3}>
-        {title}
-      </AppText>
-      <AppText variant="secondary" color="textSecondary">
-        {detail}
-      </AppText>
-    </View>
-  );
-}
-
 const styles = StyleSheet.create({
-  summary: { gap: 2 },
+  map: { width: 76, height: 76, borderRadius: RADII.control },
+  text: { flex: 1, gap: 2 },
 });

@@ -111,7 +111,7 @@ const createStyles = (theme: Theme) =>
       borderRadius: RADII.sheet,
       backgroundColor: theme.colors.primary,
     },
-    message: { alignSelf: "stretch", minHeight: 60, justifyContent: "center" },
+    message: { alignSelf: "stretch", minHeight: 70, justifyContent: "center" },
     value: { minHeight: 46, justifyContent: "center" },
     tallKeypad: { minHeight: 328 },
   });

@@ -22,7 +22,7 @@ interface HeadcountCardProps {
 function getBalanceChip({ headcount, isCompleted }: ChecklistRunStatus): ChipProps {
   if (headcount.entries.length === 0)
     return { label: isCompleted ? "Not used" : "Optional", tone: "neutral" };
-  if (headcount.isBalanced) return { label: "All counted back", tone: "success", icon: "checkmark" };
+  if (headcount.isBalanced) return { label: "All back", tone: "success", icon: "checkmark" };
   const ashoreCount = countPeople(headcount.stillAshore);
   if (ashoreCount === 0) return { label: "Counts differ", tone: "warning" };
   return { label: `${ashoreCount} ${isCompleted ? "not counted back" : "still ashore"}`, tone: "warning" };

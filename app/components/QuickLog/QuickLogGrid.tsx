@@ -17,7 +17,7 @@ interface QuickLogGridProps {
 
 const TILE_GAP = 10;
 /** The window width, per unit of text scale, below which a long word no longer fits a third of a row. */
-const MIN_THREE_COLUMN_WIDTH = 305;
+const MIN_THREE_COLUMN_WIDTH = 325;
 
 export function QuickLogGrid({ quickLog, todaySightings, onOpenCount }: QuickLogGridProps) {
   const tileSpecies = useQuickLogSpecies();

@@ -4,6 +4,7 @@ import { StyleSheet, View } from "react-native";
 import { RADII } from "../../constants/layout";
 import type { Theme } from "../../constants/theme";
 import { useServices } from "../../contexts/AppContext";
+import { useTheme } from "../../contexts/ThemeContext";
 import { useThemedStyles } from "../../hooks/Common/useThemedStyles";
 import type { Species } from "../../types/species";
 import { formatNumber, joinParts } from "../../utils/formatText";
@@ -28,6 +29,7 @@ const ACCESSIBILITY_ACTIONS = [{ name: "longpress", label: "Enter a count" }];
 export const QuickLogTile = memo(function QuickLogTile(props: QuickLogTileProps) {
   const { species, todayCount, isLatest, hasUnsavedSighting, width, onLog, onOpenCount } = props;
   const { hapticFeedback } = useServices();
+  const { isOutdoor } = useTheme();
   const styles = useThemedStyles(createStyles);
 
   function openCount() {
@@ -47,7 +49,9 @@ export const QuickLogTile = memo(function QuickLogTile(props: QuickLogTileProps)
       onAccessibilityAction={openCount}
       style={[styles.tile, { width }, isLatest && styles.latestTile, hasUnsavedSighting && styles.failedTile]}
     >
-      <SpeciesImage isThumbnail speciesId={species.id} style={styles.image} />
+      <View style={styles.imageFrame}>
+        <SpeciesImage isThumbnail speciesId={species.id} style={styles.image} />
+      </View>
       <View style={styles.name}>
         <AppText variant="chip" align="center">
           {species.commonName}
@@ -56,7 +60,7 @@ export const QuickLogTile = memo(function QuickLogTile(props: QuickLogTileProps)
       <View style={styles.badges}>
         {todayCount > 0 && (
           <View style={styles.badge}>
-            <AppText variant="chip" color="onFill" isTabular>
+            <AppText variant={isOutdoor ? "cardTitle" : "chip"} color="onFill" isTabular>
               {formatNumber(todayCount)}
             </AppText>
           </View>
@@ -73,23 +77,26 @@ export const QuickLogTile = memo(function QuickLogTile(props: QuickLogTileProps)
   );
 });
 
-const createStyles = ({ colors, elevation, isOutdoor, borderWidth }: Theme) => {
-  const imageRadius = RADII.card - (isOutdoor ? borderWidth : 0);
-  return StyleSheet.create({
+const createStyles = ({ colors, elevation, isOutdoor }: Theme) =>
+  StyleSheet.create({
     tile: { borderRadius: RADII.card, backgroundColor: colors.card, ...elevation },
     // An outline takes no space, so the grid does not move.
     latestTile: { outlineWidth: 3, outlineStyle: "solid", outlineColor: colors.primary },
     failedTile: { outlineWidth: 4, outlineStyle: "solid", outlineColor: colors.danger },
-    image: {
-      width: "100%",
-      aspectRatio: 1,
-      borderTopLeftRadius: imageRadius,
-      borderTopRightRadius: imageRadius,
-    },
-    name: { flexGrow: 1, minHeight: 44, justifyContent: "center", paddingHorizontal: 2, paddingVertical: 4 },
+    // Outdoors the image is smaller, so that the count is beside it and not over it.
+    imageFrame: isOutdoor
+      ? { width: 64, marginTop: 4, marginLeft: 4, borderRadius: 9, overflow: "hidden" }
+      : {
+          aspectRatio: 1.25,
+          borderTopLeftRadius: RADII.card,
+          borderTopRightRadius: RADII.card,
+          overflow: "hidden",
+        },
+    image: { width: "100%", aspectRatio: 1 },
+    name: { flexGrow: 1, minHeight: 42, justifyContent: "center", padding: 4 },
     badges: { position: "absolute", top: 4, right: 4, alignItems: "flex-end", gap: 4 },
     badge: {
-      minWidth: 26,
+      minWidth: isOutdoor ? 38 : 26,
       alignItems: "center",
       paddingHorizontal: 7,
       paddingVertical: 3,
@@ -98,4 +105,3 @@ const createStyles = ({ colors, elevation, isOutdoor, borderWidth }: Theme) => {
     },
     failureBadge: { backgroundColor: colors.dangerText },
   });
-};

@@ -27,6 +27,12 @@ const NO_POSITION_TEXTS: Record<LocationStatus, string> = {
   servicesOff: "Location off",
 };
 
+const MAX_LIVE_FIX_AGE_MS = 10 * SECOND_MS;
+
+function formatFixAge(ageMs: number): string {
+  return ageMs <= MAX_LIVE_FIX_AGE_MS ? "Live position" : `Position ${formatDuration(ageMs)} old`;
+}
+
 export function QuickLogToolbar({ onPickSpecies }: QuickLogToolbarProps) {
   const { latestFix, locationStatus } = useStore(useStores().position);
   const now = useNow(SECOND_MS);
@@ -46,7 +52,7 @@ export function QuickLogToolbar({ onPickSpecies }: QuickLogToolbarProps) {
         style={styles.position}
       >
         {hasFreshFix
-          ? `Position ${formatDuration(getElapsedMs(latestFix.recordedAt, now))} old`
+          ? formatFixAge(getElapsedMs(latestFix.recordedAt, now))
           : NO_POSITION_TEXTS[locationStatus]}
       </AppText>
       <Touchable aria-label="Other species" haptic="light" onPress={onPickSpecies} style={styles.button}>
