@@ -1,6 +1,7 @@
 import { BUNDLED_SITES } from "../content/bundledSites";
 import { selectChecklistTemplate } from "../content/checklistTemplates";
 import { getRunStatus, type ChecklistRunStatus } from "../domain/Checklist/getRunStatus";
+import { suggestItemTitle } from "../domain/Schedule/scheduleText";
 import { applySiteEdits } from "../domain/Sites/applySiteEdits";
 import { toShipDate, toShipTime } from "../domain/Time/shipTime";
 import type { ChecklistTemplate } from "../types/checklist";
@@ -57,7 +58,7 @@ export async function startUnplannedLanding(context: ActionContext, site: Landin
   await saveScheduleItem(activeRecords, id, {
     date: toShipDate(activeVoyage.utcOffsets, now),
     time: toShipTime(activeVoyage.utcOffsets, now),
-    title: `Landing at ${site.name}`,
+    title: suggestItemTitle("landing", site.name),
     type: "landing",
     landingSiteId: site.id,
     status: "planned",

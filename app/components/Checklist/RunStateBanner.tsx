@@ -3,6 +3,7 @@ import { formatRecentTime } from "../../domain/Time/formatTime";
 import { useAsyncAction } from "../../hooks/Common/useAsyncAction";
 import { useShipTime } from "../../hooks/Voyage/useShipTime";
 import { useVoyageRecords } from "../../hooks/Voyage/useVoyageRecords";
+import { setScheduleItemDone } from "../../stores/scheduleActions";
 import { Banner } from "../Common/Banner";
 import { Button } from "../Common/Button";
 
@@ -12,9 +13,9 @@ interface RunStateBannerProps {
 
 /** Renders nothing for an ordinary open run. */
 export function RunStateBanner({ checklist: { run, landing, isCompleted } }: RunStateBannerProps) {
-  const { schedule } = useVoyageRecords();
+  const records = useVoyageRecords();
   const { utcOffsets, now } = useShipTime();
-  const markDone = useAsyncAction(() => schedule.updateRecord(run.scheduleItemId, { status: "done" }));
+  const markDone = useAsyncAction(() => setScheduleItemDone(records, run.scheduleItemId, true));
 
   if (isCompleted) {
     return (

@@ -3,12 +3,10 @@ import { StyleSheet, View } from "react-native";
 import { RADII } from "../../constants/layout";
 import { useTheme } from "../../contexts/ThemeContext";
 import { formatLandingTime } from "../../domain/Checklist/landingChecklists";
-import { getStartInstant } from "../../domain/Schedule/scheduleTiming";
-import { formatDuration } from "../../domain/Time/formatTime";
-import { getElapsedMs } from "../../domain/Time/instant";
+import { formatCountdown, formatEndTime } from "../../domain/Schedule/scheduleText";
 import { useLandingChecklists } from "../../hooks/Checklist/useLandingChecklists";
 import { useStartChecklist } from "../../hooks/Checklist/useStartChecklist";
-import { useLandingSites } from "../../hooks/Sites/useLandingSites";
+import { useLandingSite } from "../../hooks/Sites/useLandingSites";
 import { useShipTime } from "../../hooks/Voyage/useShipTime";
 import type { ScheduleItem } from "../../types/schedule";
 import { joinParts } from "../../utils/formatText";
@@ -26,9 +24,8 @@ export function NextLandingSection({ landing }: NextLandingSectionProps) {
   const { isOutdoor } = useTheme();
   const { utcOffsets, now, today } = useShipTime();
   const startChecklist = useStartChecklist();
-  const site = useLandingSites().find(({ id }) => id === landing.landingSiteId);
+  const site = useLandingSite(landing.landingSiteId);
   const checklist = useLandingChecklists().find(({ run }) => run.scheduleItemId === landing.id);
-  const remainingMs = getElapsedMs(now, getStartInstant(landing, utcOffsets));
 
   return (
     <>
@@ -36,15 +33,15 @@ export function NextLandingSection({ landing }: NextLandingSectionProps) {
         {site && !isOutdoor && <MapExcerpt markers={[{ kind: "site", position: site }]} style={styles.map} />}
         <View style={styles.text}>
           <AppText variant="overline" color="primaryText">
-            {joinParts(remainingMs > 0 && "Next", formatLandingTime(landing, today))}
+            {formatLandingTime(landing, today)}
           </AppText>
           <AppText variant="cardTitle" numberOfLines={3}>
             {landing.title}
           </AppText>
           <AppText variant="secondary" color="textSecondary">
             {joinParts(
-              remainingMs > 0 ? `In ${formatDuration(remainingMs)}` : "Under way",
-              landing.endTime && `last boat ${landing.endTime}`,
+              landing.date <= today && formatCountdown(landing, utcOffsets, now),
+              formatEndTime(landing),
             )}
           </AppText>
         </View>

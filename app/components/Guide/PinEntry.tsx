@@ -5,7 +5,7 @@ import { RADII } from "../../constants/layout";
 import type { Theme } from "../../constants/theme";
 import { useServices } from "../../contexts/AppContext";
 import { useTheme } from "../../contexts/ThemeContext";
-import { formatCountdown } from "../../domain/Guide/formatCountdown";
+import { formatLockoutTimer } from "../../domain/Guide/formatLockoutTimer";
 import { isValidPin, MAX_PIN_LENGTH } from "../../domain/Guide/pinRules";
 import { useAsyncAction } from "../../hooks/Common/useAsyncAction";
 import { useThemedStyles } from "../../hooks/Common/useThemedStyles";
@@ -75,7 +75,7 @@ export function PinEntry({ step }: PinEntryProps) {
         <View style={styles.value}>
           {isLockedOut ? (
             <AppText role="timer" variant="hero" color={color} isTabular>
-              {formatCountdown(remainingLockoutMs)}
+              {formatLockoutTimer(remainingLockoutMs)}
             </AppText>
           ) : (
             <PinDots digitCount={pin.length} color={color} />
