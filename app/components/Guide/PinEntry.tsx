@@ -25,7 +25,7 @@ const LOCKOUT_TEXT = { title: "Too many wrong tries", instruction: "You can try 
 /** The window height from which the emblem and taller keys fit. */
 const MIN_TALL_HEIGHT = 780;
 
-/** The prompt and keypad for `step`, or the countdown during a lockout. */
+/** The prompt and the keypad for `step`, or the countdown during a lockout. */
 export function PinEntry({ step }: PinEntryProps) {
   const { hapticFeedback } = useServices();
   const { isOutdoor } = useTheme();

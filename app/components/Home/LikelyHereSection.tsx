@@ -1,3 +1,4 @@
+import { useMemo } from "react";
 import { ScrollView, StyleSheet, useWindowDimensions, View } from "react-native";
 
 import { MAX_TEXT_SCALE, SPACING } from "../../constants/layout";
@@ -27,7 +28,10 @@ export function LikelyHereSection() {
   const seenSpeciesIds = useSeenSpeciesIds();
   const { textScale } = useTheme();
   const { fontScale } = useWindowDimensions();
-  const cardStyle = { width: CARD_WIDTH * Math.min(textScale * fontScale, MAX_TEXT_SCALE) };
+  const cardStyle = useMemo(
+    () => ({ width: CARD_WIDTH * Math.min(textScale * fontScale, MAX_TEXT_SCALE) }),
+    [textScale, fontScale],
+  );
 
   return (
     <View>

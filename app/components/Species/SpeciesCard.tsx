@@ -1,3 +1,4 @@
+import { memo } from "react";
 import { StyleSheet, View, type StyleProp, type ViewStyle } from "react-native";
 
 import { RADII, SPACING } from "../../constants/layout";
@@ -19,7 +20,13 @@ interface SpeciesCardProps {
   style?: StyleProp<ViewStyle>;
 }
 
-export function SpeciesCard({ species, isSeen, isCompact, style }: SpeciesCardProps) {
+/** Memoised, because Home stays mounted under Quick Log and renders after every tap. */
+export const SpeciesCard = memo(function SpeciesCard({
+  species,
+  isSeen,
+  isCompact,
+  style,
+}: SpeciesCardProps) {
   const navigation = useAppNavigation();
   const styles = useThemedStyles(createStyles);
   return (
@@ -48,7 +55,7 @@ export function SpeciesCard({ species, isSeen, isCompact, style }: SpeciesCardPr
       </View>
     </Card>
   );
-}
+});
 
 const createStyles = (theme: Theme) =>
   StyleSheet.create({
