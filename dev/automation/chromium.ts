@@ -15,6 +15,9 @@ function findChromiumPath(): string {
   return executablePath;
 }
 
-export function launchChromium(): Promise<Browser> {
-  return chromium.launch({ executablePath: findChromiumPath(), args: ["--disable-gpu", "--disable-quic"] });
+export function launchChromium(extraArguments: string[] = []): Promise<Browser> {
+  return chromium.launch({
+    executablePath: findChromiumPath(),
+    args: ["--disable-gpu", "--disable-quic", ...extraArguments],
+  });
 }
