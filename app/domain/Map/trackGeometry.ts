@@ -6,65 +6,70 @@ import type { TrackDay } from "../../types/track";
 import { getOrCreate } from "../../utils/getOrCreate";
 import { calculateBounds, unwrapLongitude } from "./bounds";
 
-/** A run of connected segments. `x` is the unwrapped longitude and `y` the latitude. */
-export interface TrackLine {
-  points: { x: number; y: number }[];
+/** A viewport skips the lines outside it, so shorter lines mean fewer positions to simplify and clip. */
+const MAX_LINE_POSITION_COUNT = 200;
+/** About 55 m. Positions are over 200 m apart, so a finer tolerance removes too few to repay its cost. */
+const MIN_TOLERANCE_DEG = 0.0005;
+
+type Vertex = [unwrappedLon: number, lat: number];
+
+/** A run of connected segments. */
+interface TrackLine {
+  positions: Coordinates[];
   isEstimated: boolean;
-}
-
-export interface DayGeometry {
   bounds: GeoBounds;
-  lines: TrackLine[];
-  linesByTolerance: Map<number, TrackLine[]>;
+  /** `positions` in the form that simplify-js reads. Set when the line is first drawn. */
+  points?: { x: number; y: number }[];
+  verticesByTolerance: Map<number, Vertex[]>;
 }
 
-const geometries = new WeakMap<TrackDay, DayGeometry>();
+const linesByDay = new WeakMap<TrackDay, TrackLine[]>();
 
-function buildDayGeometry({ segments }: TrackDay): DayGeometry {
-  const referenceLon = segments[0]?.start.lon ?? 0;
-  const positions: Coordinates[] = [];
-  const lines: TrackLine[] = [];
-  let line: TrackLine | undefined;
+function buildTrackLines({ segments }: TrackDay): TrackLine[] {
+  const runs: Pick<TrackLine, "positions" | "isEstimated">[] = [];
+  let run: (typeof runs)[number] | undefined;
   let previousEnd: Coordinates | undefined;
 
-  function addPosition(position: Coordinates) {
-    positions.push(position);
-    line?.points.push({ x: unwrapLongitude(position.lon, referenceLon), y: position.lat });
-  }
-
   for (const { start, end, isEstimated } of segments) {
-    if (start !== previousEnd || line?.isEstimated !== isEstimated) {
-      line = { points: [], isEstimated };
-      lines.push(line);
-      addPosition(start);
+    if (
+      start !== previousEnd ||
+      run?.isEstimated !== isEstimated ||
+      run.positions.length === MAX_LINE_POSITION_COUNT
+    ) {
+      run = { positions: [start], isEstimated };
+      runs.push(run);
     }
-    addPosition(end);
+    run.positions.push(end);
     previousEnd = end;
   }
-  return { bounds: calculateBounds(positions), lines, linesByTolerance: new Map() };
+  return runs.map((line) => ({
+    ...line,
+    bounds: calculateBounds(line.positions),
+    verticesByTolerance: new Map(),
+  }));
 }
 
 /** Cached by the identity of `day`, so a new fix rebuilds one day. */
-export function getDayGeometry(day: TrackDay): DayGeometry {
-  return getOrCreate(geometries, day, () => buildDayGeometry(day));
+export function getTrackLines(day: TrackDay): TrackLine[] {
+  return getOrCreate(linesByDay, day, () => buildTrackLines(day));
 }
 
-export function getSimplifiedLines(
-  { lines, linesByTolerance }: DayGeometry,
-  toleranceDeg: number,
-): TrackLine[] {
-  return getOrCreate(linesByTolerance, toleranceDeg, () =>
-    lines.map((line) => ({ ...line, points: simplify(line.points, toleranceDeg) })),
-  );
-}
-
-/** Returns two corners for each day: a camera that fits them fits the track. */
-export function getTrackCorners(days: readonly TrackDay[]): Coordinates[] {
-  return days.flatMap((day) => {
-    const { west, south, east, north } = getDayGeometry(day).bounds;
-    return [
-      { lat: south, lon: west },
-      { lat: north, lon: east },
-    ];
+/** The longitudes lie within `line.bounds`. */
+export function getSimplifiedVertices(line: TrackLine, toleranceDeg: number): Vertex[] {
+  return getOrCreate(line.verticesByTolerance, toleranceDeg, () => {
+    line.points ??= line.positions.map(({ lat, lon }) => ({
+      x: unwrapLongitude(lon, line.bounds.west),
+      y: lat,
+    }));
+    const keptPoints = toleranceDeg < MIN_TOLERANCE_DEG ? line.points : simplify(line.points, toleranceDeg);
+    return keptPoints.map(({ x, y }): Vertex => [x, y]);
   });
+}
+
+/** Returns two corners for each line: a camera that fits them fits the track. */
+export function getTrackCorners(days: readonly TrackDay[]): Coordinates[] {
+  return days.flatMap(getTrackLines).flatMap(({ bounds }) => [
+    { lat: bounds.south, lon: bounds.west },
+    { lat: bounds.north, lon: bounds.east },
+  ]);
 }

@@ -3,7 +3,7 @@ import type { Track, TrackDay } from "../../types/track";
 import type { Voyage } from "../../types/voyage";
 import { sumValues } from "../../utils/collections";
 import { calculateDistanceM, normalizeLongitude } from "../Geo/distance";
-import { getDayGeometry, getSimplifiedLines } from "../Map/trackGeometry";
+import { getSimplifiedVertices, getTrackLines } from "../Map/trackGeometry";
 import { hasVoyageEnded } from "../Time/calendar";
 
 /** About 110 m, which is less than a pixel on the report's closest map. */
@@ -26,9 +26,12 @@ export function toRouteDay(day: TrackDay): RouteDay {
     distanceM,
     isPartlyEstimated,
     southernmostLat,
-    lines: getSimplifiedLines(getDayGeometry(day), TOLERANCE_DEG).map(({ isEstimated, points }) => ({
-      isEstimated,
-      positions: points.map(({ x, y }) => [roundDegrees(y), roundDegrees(normalizeLongitude(x))]),
+    lines: getTrackLines(day).map((line) => ({
+      isEstimated: line.isEstimated,
+      positions: getSimplifiedVertices(line, TOLERANCE_DEG).map(([lon, lat]) => [
+        roundDegrees(lat),
+        roundDegrees(normalizeLongitude(lon)),
+      ]),
     })),
   };
 }
