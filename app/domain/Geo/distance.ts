@@ -1,10 +1,11 @@
 import type { Coordinates } from "../../types/position";
 
 export const EARTH_RADIUS_M = 6_371_008.8;
+const RADIANS_PER_DEGREE = Math.PI / 180;
 
 export function toRadians(degrees: number): number {
   "worklet";
-  return (degrees * Math.PI) / 180;
+  return degrees * RADIANS_PER_DEGREE;
 }
 
 /** Wraps `lon` into [−180, 180). */
@@ -13,12 +14,12 @@ export function normalizeLongitude(lon: number): number {
   return lon - 360 * Math.floor((lon + 180) / 360);
 }
 
-/** Returns the haversine distance. */
+/** Returns the haversine distance. It runs for every track point at launch, so it avoids calls and `**`. */
 export function calculateDistanceM(start: Coordinates, end: Coordinates): number {
-  const latitudeTerm = Math.sin(toRadians(end.lat - start.lat) / 2) ** 2;
-  const longitudeTerm = Math.sin(toRadians(end.lon - start.lon) / 2) ** 2;
-  const haversine =
-    latitudeTerm + Math.cos(toRadians(start.lat)) * Math.cos(toRadians(end.lat)) * longitudeTerm;
+  const latitudeSine = Math.sin(((end.lat - start.lat) * RADIANS_PER_DEGREE) / 2);
+  const longitudeSine = Math.sin(((end.lon - start.lon) * RADIANS_PER_DEGREE) / 2);
+  const cosineProduct = Math.cos(start.lat * RADIANS_PER_DEGREE) * Math.cos(end.lat * RADIANS_PER_DEGREE);
+  const haversine = latitudeSine * latitudeSine + cosineProduct * longitudeSine * longitudeSine;
   return 2 * EARTH_RADIUS_M * Math.asin(Math.sqrt(Math.min(1, haversine)));
 }
 

@@ -34,15 +34,26 @@ export function createNameSearch<Item>(
   items: readonly Item[],
   getNames: (item: Item) => [primary: string, ...others: string[]],
 ) {
-  const entries = items.map((item) => ({ item, names: getNames(item).map(indexName) }));
+  let entries: ReturnType<typeof indexItem>[] | undefined;
+
+  function indexItem(item: Item) {
+    const names = getNames(item).map(indexName);
+    return { item, names, joinedNames: names.map(({ joinedWords }) => joinedWords).join(" ") };
+  }
 
   return function searchNames(queryText: string): readonly Item[] {
     const query = indexName(queryText);
-    if (query.words.length === 0) return items;
+    const [firstWord] = query.words;
+    if (firstWord === undefined) return items;
+    // Built on first use, because a search is created while its module loads at launch.
+    entries ??= items.map(indexItem);
+
     // Half a rank puts a primary name ahead of an equally good alternate name.
     const rankEntry = (names: IndexedName[]) =>
       Math.min(...names.map((name, index) => rankName(name, query) + (index > 0 ? 0.5 : 0)));
+
     return entries
+      .filter(({ joinedNames }) => joinedNames.includes(firstWord))
       .map(({ item, names }) => ({ item, rank: rankEntry(names) }))
       .filter(({ rank }) => rank < Infinity)
       .sort((first, second) => first.rank - second.rank)

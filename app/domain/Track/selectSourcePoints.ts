@@ -16,5 +16,7 @@ function selectLargestSource(points: TrackPoint[]): TrackPoint[] {
 
 /** Keeps one device's points for each UTC hour, so that an imported track never doubles the distance. */
 export function selectSourcePoints(points: readonly TrackPoint[]): TrackPoint[] {
+  const firstSourceId = points[0]?.sourceDeviceId;
+  if (points.every((point) => point.sourceDeviceId === firstSourceId)) return points.slice();
   return [...groupByKey(points, getUtcHour).values()].flatMap(selectLargestSource);
 }

@@ -12,10 +12,10 @@ function countOutliers(legs: readonly Leg[], entryIndex: number): number {
   for (let runLength = 1; runLength <= MAX_OUTLIER_RUN_LENGTH; runLength++) {
     const exit = legs[entryIndex + runLength];
     if (!entry || !exit) break;
+    if (!entry.isFasterThanShip && !exit.isFasterThanShip) continue;
     // A run begins with its jump. Without this test it would take in the valid points before the jump.
     const startsWithJump = entry.distanceM > exit.distanceM / 2;
     if (
-      (entry.isFasterThanShip || exit.isFasterThanShip) &&
       startsWithJump &&
       entry.distanceM + exit.distanceM > MAX_DETOUR_RATIO * calculateDistanceM(entry.start, exit.end)
     ) {
