@@ -1,9 +1,9 @@
-import { PortalProvider } from "@gorhom/portal";
 import { NavigationContainer, type InitialState } from "@react-navigation/native";
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
 import { useState } from "react";
 import { useReducedMotion } from "react-native-reanimated";
 
+import { SheetHost } from "../components/App/SheetHost";
 import { useStores } from "../contexts/AppContext";
 import { useTheme } from "../contexts/ThemeContext";
 import { useGuideAccess } from "../hooks/Guide/useGuideAccess";
@@ -59,7 +59,7 @@ export function RootNavigator() {
 
   return (
     <NavigationContainer initialState={initialState} documentTitle={{ enabled: false }}>
-      <PortalProvider>
+      <SheetHost>
         <Stack.Navigator
           screenOptions={{ headerShown: false, animation, contentStyle: { backgroundColor: colors.page } }}
         >
@@ -101,7 +101,7 @@ export function RootNavigator() {
             </Stack.Group>
           )}
         </Stack.Navigator>
-      </PortalProvider>
+      </SheetHost>
     </NavigationContainer>
   );
 }

@@ -27,6 +27,8 @@ export function AppText({
   return (
     <Text
       maxFontSizeMultiplier={MAX_TEXT_SCALE / theme.textScale}
+      // Unlike View, Text does not pass aria-live on to Android.
+      accessibilityLiveRegion={textProps["aria-live"] === "polite" ? "polite" : undefined}
       {...textProps}
       style={[
         theme.typography[variant],

@@ -3,6 +3,7 @@ import { StyleSheet, View, type ViewStyle } from "react-native";
 
 import { RADII, TOUCH_TARGETS } from "../../constants/layout";
 import type { Theme } from "../../constants/theme";
+import { useVoiceOverAnnouncement } from "../../hooks/Common/useVoiceOverAnnouncement";
 import { AppText } from "./AppText";
 import { Icon } from "./Icon";
 import { Row } from "./Row";
@@ -18,6 +19,8 @@ export interface FormFieldProps {
 
 /** The label above a form control, and its error or hint below. */
 export function FormField({ label, annotation, hint, error, children }: FormFieldProps) {
+  useVoiceOverAnnouncement(error);
+
   return (
     <View style={styles.field}>
       <Row>

@@ -1,4 +1,5 @@
 import { SAVE_ERROR_MESSAGE, SAVE_ERROR_TITLE } from "../../constants/messages";
+import { useVoiceOverAnnouncement } from "../../hooks/Common/useVoiceOverAnnouncement";
 import { Banner } from "./Banner";
 import { Button } from "./Button";
 
@@ -10,6 +11,8 @@ interface SaveButtonProps {
 
 /** A form's main button, with the save error above it until the next attempt. */
 export function SaveButton({ label, action }: SaveButtonProps) {
+  useVoiceOverAnnouncement(action.hasFailed ? SAVE_ERROR_TITLE : undefined);
+
   return (
     <>
       {action.hasFailed && <Banner tone="danger" title={SAVE_ERROR_TITLE} message={SAVE_ERROR_MESSAGE} />}

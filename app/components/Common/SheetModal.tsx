@@ -7,6 +7,7 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { RADII, SPACING } from "../../constants/layout";
 import type { Theme } from "../../constants/theme";
 import { useOverlays } from "../../contexts/OverlayContext";
+import { useSheetRegistration } from "../../contexts/SheetContext";
 import { useBackButton } from "../../hooks/Common/useBackButton";
 import { useBottomPadding } from "../../hooks/Common/useBottomPadding";
 import { DISCARD_CONFIRMATION } from "../../hooks/Common/useDiscardGuard";
@@ -36,6 +37,7 @@ export function SheetModal({ title, isFullHeight, hasUnsavedInput, children, onC
   const insets = useSafeAreaInsets();
   const bottomPadding = useBottomPadding();
   const { confirmAction } = useOverlays();
+  const registerSheet = useSheetRegistration();
 
   async function requestClose() {
     if (!hasUnsavedInput || (await confirmAction(DISCARD_CONFIRMATION))) onClose();
@@ -44,7 +46,8 @@ export function SheetModal({ title, isFullHeight, hasUnsavedInput, children, onC
   useBackButton(requestClose);
   useEffect(() => {
     Keyboard.dismiss();
-  }, []);
+    return registerSheet();
+  }, [registerSheet]);
 
   const header = (
     <Row style={styles.header}>

@@ -1,0 +1,9 @@
+import { useEffect } from "react";
+import { AccessibilityInfo, Platform } from "react-native";
+
+/** Announces `text` when it appears or changes. It complements `aria-live`, which iOS ignores. */
+export function useVoiceOverAnnouncement(text: string | undefined): void {
+  useEffect(() => {
+    if (text && Platform.OS === "ios") AccessibilityInfo.announceForAccessibility(text);
+  }, [text]);
+}
