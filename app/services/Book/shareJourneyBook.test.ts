@@ -53,6 +53,17 @@ describe("shareJourneyBook", () => {
     ]);
   });
 
+  it("scales photos further to stay within the 15 MiB that Android prints", async () => {
+    const device = await startWithPhoto();
+    const { fileStorage, imageResizer } = device.services;
+    imageResizer.resizeToJpeg = async (_sourceUri, maxEdgePx) => {
+      await fileStorage.appendBytes("cache/scaled.jpg", new Uint8Array(15 * maxEdgePx ** 2));
+      return fileStorage.getUri("cache/scaled.jpg");
+    };
+
+    expect((await exportBook(device)).length).toBeLessThan(15 * 2 ** 20);
+  });
+
   it("illustrates the species list", async () => {
     const [, speciesList] = (await exportBook(await startWithPhoto())).split("1 species seen");
 
