@@ -13,6 +13,8 @@ export const expoDeviceAuthenticator: DeviceAuthenticator = {
     const result = await LocalAuthentication.authenticateAsync({
       promptMessage: prompt,
       cancelLabel: "Cancel",
+      // iOS would offer "Enter Password", which without the passcode only closes the prompt.
+      fallbackLabel: allowPasscode ? undefined : "Enter PIN",
       disableDeviceFallback: !allowPasscode,
     });
     return result.success;

@@ -2,6 +2,8 @@ import { Directory, File, FileMode, Paths } from "expo-file-system";
 
 import type { FileStorage } from "../types/deviceServices";
 
+const READ_CHUNK_BYTES = 2 ** 20;
+
 function resolveSegments(path: string): [Directory, ...string[]] {
   const [rootName, ...segments] = path.split("/");
   if (rootName === "documents") return [Paths.document, ...segments];
@@ -27,9 +29,23 @@ function removePath(path: string): void {
   [getFile(path), getDirectory(path)].find((entry) => entry.exists)?.delete();
 }
 
+/** On Android, File.bytes holds a file twice in the Java heap, which a 100 MB import would exhaust. */
+function readInChunks(file: File): Uint8Array<ArrayBuffer> {
+  const handle = file.open(FileMode.ReadOnly);
+  try {
+    const bytes = new Uint8Array(file.size);
+    for (let offset = 0; offset < bytes.length; offset += READ_CHUNK_BYTES) {
+      bytes.set(handle.readBytes(READ_CHUNK_BYTES), offset);
+    }
+    return bytes;
+  } finally {
+    handle.close();
+  }
+}
+
 export const expoFileStorage: FileStorage = {
   readText: async (path) => getFile(path).text(),
-  readBytes: async (path) => getFile(path).bytes(),
+  readBytes: async (path) => readInChunks(getFile(path)),
   writeText: async (path, text) => getWritableFile(path).write(text),
   remove: async (path) => removePath(path),
   getUri: (path) => getFile(path).uri,

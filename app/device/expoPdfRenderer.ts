@@ -8,6 +8,7 @@ export const expoPdfRenderer: PdfRenderer = {
     const { width, height, margin } = PDF_PAGE;
     // `margins` applies on iOS; Android reads the document's @page rule.
     const margins = { top: margin, right: margin, bottom: margin, left: margin };
-    return (await printToFileAsync({ html, width, height, margins })).uri;
+    // Without textZoom, Android's WebView applies the system's text size to the page.
+    return (await printToFileAsync({ html, width, height, margins, textZoom: 100 })).uri;
   },
 };

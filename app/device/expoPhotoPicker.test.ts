@@ -1,3 +1,4 @@
+import { File, Paths } from "expo-file-system";
 import * as ImagePicker from "expo-image-picker";
 
 import { expoPhotoPicker } from "./expoPhotoPicker";
@@ -23,6 +24,16 @@ it("returns at most maxCount library photos", async () => {
   });
 
   expect(await expoPhotoPicker.pickPhotos(1)).toEqual({ status: "picked", uris: ["file:///a"] });
+});
+
+it("deletes the copies of the photos beyond maxCount", async () => {
+  const copies = ["first.heic", "second.heic"].map((name) => new File(Paths.cache, name));
+  for (const copy of copies) copy.create();
+  ImagePicker.launchImageLibraryAsync.mockResolvedValue({ assets: copies });
+
+  await expoPhotoPicker.pickPhotos(1);
+
+  expect(copies.map((copy) => copy.exists)).toEqual([true, false]);
 });
 
 it.each([

@@ -1,12 +1,20 @@
+import { File } from "expo-file-system";
 import * as ImagePicker from "expo-image-picker";
 
 import type { PhotoPicker } from "../types/deviceServices";
+import { ignoreError } from "../utils/ignoreError";
 
 function getUris(result: ImagePicker.ImagePickerResult): string[] {
   return result.assets?.map((asset) => asset.uri) ?? [];
 }
 
+async function removeCopies(uris: readonly string[]): Promise<void> {
+  for (const uri of uris) new File(uri).delete();
+}
+
 export const expoPhotoPicker: PhotoPicker = {
+  removeCopies,
+
   async takePhoto() {
     const permission = await ImagePicker.requestCameraPermissionsAsync();
     if (!permission.granted) return { status: "denied" };
@@ -20,8 +28,10 @@ export const expoPhotoPicker: PhotoPicker = {
       allowsMultipleSelection: maxCount > 1,
       selectionLimit: maxCount,
     });
+    const uris = getUris(result);
     // Android's fallback document picker ignores selectionLimit.
-    return { status: "picked", uris: getUris(result).slice(0, maxCount) };
+    await removeCopies(uris.slice(maxCount)).catch(ignoreError);
+    return { status: "picked", uris: uris.slice(0, maxCount) };
   },
 
   async getPendingPhotos() {

@@ -18,6 +18,8 @@ const WATCH_OPTIONS = {
 const BACKGROUND_OPTIONS: Location.LocationTaskOptions = {
   ...WATCH_OPTIONS,
   timeInterval: 30_000,
+  // iOS ignores timeInterval, and would otherwise run the task every second.
+  deferredUpdatesInterval: 25_000,
   pausesUpdatesAutomatically: false,
   activityType: Location.ActivityType.OtherNavigation,
   showsBackgroundLocationIndicator: true,

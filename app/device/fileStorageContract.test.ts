@@ -1,4 +1,4 @@
-import { randomUUID } from "node:crypto";
+import { randomBytes, randomUUID } from "node:crypto";
 
 import { createMemoryFileStorage } from "../../dev/fakes/memoryFileStorage";
 import { expoFileStorage } from "./expoFileStorage";
@@ -36,6 +36,13 @@ describe.each([
     await storage.appendBytes(bytesPath, Uint8Array.of(3));
 
     expect([...(await storage.readBytes(bytesPath))]).toEqual([1, 2, 3]);
+  });
+
+  it("reads every byte of a file of several megabytes", async () => {
+    const bytes = randomBytes(2_500_000);
+    await storage.appendBytes(`${directory}/large.bin`, bytes);
+
+    expect(bytes.equals(await storage.readBytes(`${directory}/large.bin`))).toBe(true);
   });
 
   it("reports the size in bytes", async () => {

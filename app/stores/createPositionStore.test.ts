@@ -101,12 +101,58 @@ describe("the foreground watch", () => {
   });
 });
 
+describe("the permission prompt", () => {
+  async function startWithExpiredPermission() {
+    const device = await startTrackingDevice();
+    Object.assign(device.services.positionSource, { status: "denied", canAskAgain: true });
+    return restartDevice(device);
+  }
+
+  it("appears again after a one-time permission has expired on Android", async () => {
+    const { position } = (await startWithExpiredPermission()).stores;
+
+    await position.requestPermission();
+
+    expect(position.getState().locationStatus).toBe("granted");
+  });
+
+  it("does not appear again in the same launch after a refusal", async () => {
+    const { stores, services } = await startWithExpiredPermission();
+    const showPrompt = jest.spyOn(services.positionSource, "requestPermission").mockResolvedValue();
+    await stores.position.requestPermission();
+
+    await stores.position.requestPermission();
+
+    expect(showPrompt).toHaveBeenCalledTimes(1);
+  });
+
+  it("appears once for concurrent requests", async () => {
+    const { stores, services } = await startDeviceWithVoyage();
+    const showPrompt = jest.spyOn(services.positionSource, "requestPermission");
+
+    await Promise.all([stores.position.requestPermission(), stores.position.requestPermission()]);
+
+    expect(showPrompt).toHaveBeenCalledTimes(1);
+  });
+});
+
 describe("background updates", () => {
   async function startBackgroundDevice() {
     const device = await startTrackingDevice();
     await device.stores.position.setBackgroundTracking(true);
     return device;
   }
+
+  it("start again when location becomes available again", async () => {
+    const { positionSource, appLifecycle } = (await startBackgroundDevice()).services;
+    Object.assign(positionSource, { status: "servicesOff", isBackgroundActive: false });
+    await appLifecycle.setForeground(true);
+    positionSource.status = "granted";
+
+    await appLifecycle.setForeground(true);
+
+    expect(positionSource.isBackgroundActive).toBe(true);
+  });
 
   it("are off by default", async () => {
     expect((await startTrackingDevice()).services.positionSource.isBackgroundActive).toBe(false);

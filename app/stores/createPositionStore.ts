@@ -27,12 +27,15 @@ export function createPositionStore(services: DeviceServices, settings: Settings
     isBackgroundUnavailable: false,
   }));
   const reconcileQueue = createTaskQueue();
+  /** On iOS, a second request during the prompt leaves the first one pending for ever. */
+  const permissionQueue = createTaskQueue();
   const subscription = createPositionSubscription(positionSource, {
     onFix: receiveFix,
     onRetryDue: reconcileSource,
   });
   let consumerCount = 0;
-  /** Null at launch: updates that an earlier process started can still be running. */
+  let hasRequestedPermission = false;
+  /** Null if unknown: an earlier process can have started the updates, and the system can have ended them. */
   let isBackgroundActive: boolean | null = null;
 
   function isTracking(): boolean {
@@ -68,17 +71,23 @@ export function createPositionStore(services: DeviceServices, settings: Settings
     return reconcileQueue.enqueue(async () => {
       const locationStatus = await positionSource.getStatus().catch(() => store.getState().locationStatus);
       store.setState({ locationStatus });
+      if (locationStatus !== "granted") isBackgroundActive = null;
       const canWatch = locationStatus === "granted" && appLifecycle.isInForeground();
       await subscription.setActive(canWatch && (isTracking() || consumerCount > 0));
       await reconcileBackgroundUpdates(canWatch);
     });
   }
 
-  /** Shows the system prompt unless the user has already answered it. */
-  async function requestPermission(): Promise<void> {
-    if (store.getState().locationStatus === "undetermined")
-      await positionSource.requestPermission().catch(ignoreError);
-    await reconcileSource();
+  /** Also asks once per launch after "denied", which is how Android reports an expired "Only this time". */
+  function requestPermission(): Promise<void> {
+    return permissionQueue.enqueue(async () => {
+      const { locationStatus } = store.getState();
+      if (locationStatus === "undetermined" || (locationStatus === "denied" && !hasRequestedPermission)) {
+        hasRequestedPermission = true;
+        await positionSource.requestPermission().catch(ignoreError);
+      }
+      await reconcileSource();
+    });
   }
 
   return {

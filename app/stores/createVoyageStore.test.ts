@@ -85,3 +85,12 @@ it("keeps the records reachable when voyage.json is corrupt and has no backup (R
 
   expect(restartedDevice.records.sightings.getState().records).toHaveLength(1);
 });
+
+it("deletes a voyage on a full disk", async () => {
+  const device = await startDeviceWithVoyage();
+  device.services.storageFaults.fault = { kind: "diskFull" };
+
+  await device.stores.voyages.deleteVoyage(device.voyage.id);
+
+  expect(await device.services.disk.listNames("documents/voyages")).toEqual([]);
+});

@@ -25,7 +25,7 @@ export async function commitSightingDraft(stores: Stores, draft: SightingDraft):
 }
 
 /** Removes those of `photos` that the stored sighting does not use, so that cancelling an edit loses nothing. */
-export function removeDraftPhotos(
+function removeUnsavedPhotos(
   fileStorage: FileStorage,
   records: VoyageRecords,
   { sightingId, photos }: Pick<SightingDraft, "sightingId" | "photos">,
@@ -35,11 +35,25 @@ export function removeDraftPhotos(
   return removePhotos(fileStorage, records.voyageId, unsavedPhotos);
 }
 
+/** Stores `draft` without `photoName` before it removes the file, so that a restored draft lacks no photo. */
+export async function removeDraftPhoto(
+  fileStorage: FileStorage,
+  records: VoyageRecords,
+  draft: SightingDraft,
+  photoName: string,
+): Promise<void> {
+  await records.sightingDraft.saveValue({
+    ...draft,
+    photos: draft.photos.filter((name) => name !== photoName),
+  });
+  await removeUnsavedPhotos(fileStorage, records, { sightingId: draft.sightingId, photos: [photoName] });
+}
+
 export async function discardSightingDraft(
   fileStorage: FileStorage,
   records: VoyageRecords,
   draft: SightingDraft,
 ): Promise<void> {
   await records.sightingDraft.clearValue();
-  await removeDraftPhotos(fileStorage, records, draft);
+  await removeUnsavedPhotos(fileStorage, records, draft);
 }

@@ -44,6 +44,12 @@ export function writeVoyage({ jsonStorage }: StoreContext, voyage: Voyage): Prom
 
 /** One rename deletes the voyage, so an interruption never leaves part of it. */
 export async function removeVoyageDirectory({ services }: StoreContext, voyageId: string): Promise<void> {
-  await services.fileStorage.move(getVoyageDirectory(voyageId), `${TRASH_DIRECTORY}/${voyageId}`);
+  const directory = getVoyageDirectory(voyageId);
+  try {
+    await services.fileStorage.move(directory, `${TRASH_DIRECTORY}/${voyageId}`);
+  } catch {
+    // A full disk has no space for TRASH_DIRECTORY, and deleting a voyage is how the user frees some.
+    await services.fileStorage.remove(directory);
+  }
   await services.fileStorage.remove(TRASH_DIRECTORY).catch(ignoreError);
 }

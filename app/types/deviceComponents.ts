@@ -4,6 +4,8 @@ export interface DateTimePickerProps {
   mode: "date" | "time";
   /** A CalendarDate or a TimeOfDay, according to `mode`. */
   value: string;
+  /** The field is empty, and `value` is only where the picker opens. */
+  isSuggestion: boolean;
   accentColor: string;
   onChange(value: string): void;
   onClose(): void;

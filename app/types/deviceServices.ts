@@ -45,6 +45,7 @@ export interface Clock {
 
 export interface PositionSource {
   getStatus(): Promise<LocationStatus>;
+  /** Shows the prompt if the system allows it, which Android can while the status is "denied". */
   requestPermission(): Promise<void>;
   /** Delivers fixes in the foreground. No fix follows `onError`. */
   watchPosition(onFix: (fix: PositionFix) => void, onError: () => void): Promise<Unsubscribe>;
@@ -61,6 +62,8 @@ export interface PhotoPicker {
   pickPhotos(maxCount: number): Promise<PhotoPickResult>;
   /** Returns the URIs from a picker that was open when Android destroyed the app. */
   getPendingPhotos(): Promise<string[]>;
+  /** Deletes the picker's full-size copies, which keep their EXIF position. The photo library is unchanged. */
+  removeCopies(uris: readonly string[]): Promise<void>;
 }
 
 export interface ImageResizer {

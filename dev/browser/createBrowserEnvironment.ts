@@ -30,7 +30,8 @@ function createBrowserClock(): Clock {
  */
 function keepCoveredScreenLayout(): void {
   const style = document.createElement("style");
-  style.textContent = '[aria-hidden="true"][style*="display: none"] { display: flex !important; visibility: hidden; }';
+  style.textContent =
+    '[aria-hidden="true"][style*="display: none"] { display: flex !important; visibility: hidden; }';
   document.head.append(style);
 }
 
@@ -46,7 +47,7 @@ export function createBrowserEnvironment(): DevEnvironment {
       openSystemSettings: fakeServices.appLifecycle.openSystemSettings,
     },
     secureStorage: localSecureStorage,
-    photoPicker: expoPhotoPicker,
+    photoPicker: { ...expoPhotoPicker, removeCopies: async (uris) => uris.forEach(URL.revokeObjectURL) },
     imageResizer: createCanvasImageResizer(fileStorage),
     documentPicker: createBrowserDocumentPicker(fileStorage),
     fileSharer: createDownloadFileSharer(fileStorage),

@@ -10,6 +10,8 @@ export interface FakePositionSource extends PositionSource {
   status: LocationStatus;
   /** The status after the permission prompt. */
   promptResult: LocationStatus;
+  /** The prompt also appears while `status` is "denied", as on Android after "Only this time". */
+  canAskAgain: boolean;
   isBackgroundAvailable: boolean;
   isBackgroundActive: boolean;
   watchers: Set<Watcher>;
@@ -23,13 +25,14 @@ export function createFakePositionSource(): FakePositionSource {
   const source: FakePositionSource = {
     status: "undetermined",
     promptResult: "granted",
+    canAskAgain: false,
     isBackgroundAvailable: true,
     isBackgroundActive: false,
     watchers: new Set(),
     getStatus: async () => source.status,
 
     async requestPermission() {
-      if (source.status === "undetermined") source.status = source.promptResult;
+      if (source.status === "undetermined" || source.canAskAgain) source.status = source.promptResult;
     },
 
     async watchPosition(onFix, onError) {

@@ -1,7 +1,7 @@
 import type { FileStorage } from "../../app/types/deviceServices";
 
 export interface StorageFault {
-  /** "diskFull" fails writes of new bytes; "termination" fails every change, as if the process had ended. */
+  /** "diskFull" fails whatever needs space; "termination" fails every change, as if the process had ended. */
   kind: "diskFull" | "termination";
   /** The value of `operationCount` from which the fault applies; 0 if absent. */
   fromOperation?: number;
@@ -24,6 +24,14 @@ export function injectStorageFaults(storage: FileStorage, control: FaultControl)
     throw new Error(`Injected fault ${kind} at operation ${operationIndex}`);
   }
 
+  /** A rename needs no space, but creating the missing parent directory of `path` does. */
+  async function beginDirectoryCreation(path: string): Promise<void> {
+    const { kind, fromOperation = 0 } = control.fault ?? {};
+    if (kind !== "diskFull" || control.operationCount < fromOperation) return;
+    const siblingNames = await storage.listNames(path.slice(0, path.lastIndexOf("/")));
+    if (siblingNames.length === 0) throw new Error(`Injected fault diskFull at the directory of ${path}`);
+  }
+
   async function beginMove(destinationPath: string): Promise<void> {
     await beginOperation();
     await storage.remove(destinationPath);
@@ -44,6 +52,7 @@ export function injectStorageFaults(storage: FileStorage, control: FaultControl)
     },
 
     async move(sourcePath, destinationPath) {
+      await beginDirectoryCreation(destinationPath);
       await beginMove(destinationPath);
       await storage.move(sourcePath, destinationPath);
     },

@@ -141,6 +141,16 @@ describe("the draft", () => {
     ]);
   });
 
+  it("returns with its input after Android destroys the activity but not the process", async () => {
+    const device = await renderGentooForm();
+    await fillField("Count", "7");
+
+    await runAndFlush(() => screen.unmount());
+    await renderApp(device);
+
+    expect(getField("Count")).toHaveDisplayValue("7");
+  });
+
   it("stays when the user keeps editing", async () => {
     await renderGentooForm();
     await fillField("Count", "7");
@@ -182,6 +192,14 @@ describe("photos", () => {
     await pressControls("Camera", "Back", "Discard");
 
     expect(await listPhotos(device)).toEqual([]);
+  });
+
+  it("leave no full-size copy with its EXIF position in the cache", async () => {
+    const device = await renderGentooForm();
+
+    await pressControls("Camera");
+
+    expect(device.services.photoPicker.cachedUris).toEqual([]);
   });
 
   it("are limited to five", async () => {
@@ -229,6 +247,17 @@ describe("photos", () => {
     const [{ uri }] = screen.getByTestId("photo").props.source;
     expect(await disk.readText(disk.getPath(uri))).toMatch(/at 1600 px$/);
   });
+});
+
+it("is hidden from TalkBack while a sheet covers it", async () => {
+  await renderGentooForm();
+
+  await pressControls("Species");
+
+  expect(screen.getByTestId("sheet-background", { includeHiddenElements: true })).toHaveProp(
+    "aria-hidden",
+    true,
+  );
 });
 
 describe("an unknown species", () => {

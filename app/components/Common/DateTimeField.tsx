@@ -29,6 +29,11 @@ export function DateTimeField({ mode, value, suggestedValue, onChange, ...fieldP
     setIsOpen(!isOpen);
   }
 
+  function clearValue() {
+    setIsOpen(false);
+    onChange("");
+  }
+
   return (
     <FormField annotation={suggestedValue && "Optional"} {...fieldProps}>
       <PickerButton
@@ -39,12 +44,13 @@ export function DateTimeField({ mode, value, suggestedValue, onChange, ...fieldP
         isOpen={isOpen}
         hasError={Boolean(fieldProps.error)}
         onPress={togglePicker}
-        onClear={suggestedValue ? () => onChange("") : undefined}
+        onClear={suggestedValue ? clearValue : undefined}
       />
       {isOpen && pickerValue ? (
         <DateTimePicker
           mode={mode}
           value={pickerValue}
+          isSuggestion={!value}
           accentColor={colors.primary}
           onChange={onChange}
           onClose={() => setIsOpen(false)}

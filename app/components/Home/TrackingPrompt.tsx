@@ -1,3 +1,4 @@
+import { useEffect } from "react";
 import { useStore } from "zustand";
 
 import { useStores } from "../../contexts/AppContext";
@@ -24,6 +25,11 @@ export function TrackingPrompt({ voyage }: TrackingPromptProps) {
   const offerTracking = useTrackingOffer();
   const stopTracking = useAsyncAction(() => position.setTracking(false));
   const stopBackgroundTracking = useAsyncAction(() => position.setBackgroundTracking(false));
+
+  // Tracking survives a restart, whereas a one-time location permission does not.
+  useEffect(() => {
+    if (trackingEnabled && !hasEnded) void position.requestPermission();
+  }, [position, trackingEnabled, hasEnded]);
 
   if (!trackingEnabled) {
     return hasEnded ? null : (

@@ -3,7 +3,7 @@ import { useWatch } from "react-hook-form";
 
 import { useServices } from "../../contexts/AppContext";
 import { storePhoto } from "../../services/Photos/photoFiles";
-import { removeDraftPhotos } from "../../stores/sightingDraftActions";
+import { removeDraftPhoto } from "../../stores/sightingDraftActions";
 import type { PhotoPickResult } from "../../types/deviceServices";
 import { MAX_PHOTO_COUNT } from "../../types/sighting";
 import { ignoreError } from "../../utils/ignoreError";
@@ -22,9 +22,13 @@ export function useDraftPhotos({ control, getValues, setValue }: SightingForm) {
     const result = await pickPhotos();
     setIsDenied(result.status === "denied");
     if (result.status === "denied") return;
-    for (const uri of result.uris.slice(0, MAX_PHOTO_COUNT - getValues("photos").length)) {
-      const photoName = await storePhoto(services, records.voyageId, uri);
-      setValue("photos", [...getValues("photos"), photoName], USER_EDIT);
+    try {
+      for (const uri of result.uris.slice(0, MAX_PHOTO_COUNT - getValues("photos").length)) {
+        const photoName = await storePhoto(services, records.voyageId, uri);
+        setValue("photos", [...getValues("photos"), photoName], USER_EDIT);
+      }
+    } finally {
+      await photoPicker.removeCopies(result.uris).catch(ignoreError);
     }
   }
 
@@ -49,10 +53,7 @@ export function useDraftPhotos({ control, getValues, setValue }: SightingForm) {
   async function removePhoto(photoName: string) {
     const remainingPhotos = getValues("photos").filter((name) => name !== photoName);
     setValue("photos", remainingPhotos, USER_EDIT);
-    await removeDraftPhotos(fileStorage, records, {
-      sightingId: getValues("sightingId"),
-      photos: [photoName],
-    });
+    await removeDraftPhoto(fileStorage, records, getValues(), photoName).catch(ignoreError);
   }
 
   return {
