@@ -1,0 +1,72 @@
+import { listPhotoNames } from "../../app/services/Photos/photoFiles";
+import { getVoyagePath } from "../../app/services/Storage/storagePaths";
+import { TEST_GUIDE_PIN } from "../../dev/fixtures/guidePin";
+
+const RECORD_STORE_NAMES = [
+  "sightings",
+  "diary",
+  "schedule",
+  "checklistRuns",
+  "checklistEntries",
+  "headcounts",
+];
+const DOCUMENT_STORE_NAMES = ["sightingDraft", "planIssueTimes", "report"];
+
+function keyById(prefix, items) {
+  return items.map((item) => [`${prefix}/${item.id}`, item]);
+}
+
+async function readVoyageState({ stores, services }, voyageId) {
+  const records = await stores.voyages.openRecords(voyageId);
+  await records.report.loadValue();
+  const draft = records.sightingDraft.getState().value;
+  const photoOwners = [...records.sightings.getState().records, ...(draft ? [draft] : [])];
+  const toPath = (photoName) => getVoyagePath(voyageId, photoName);
+  const storedPaths = (await listPhotoNames(services.disk, voyageId)).map(toPath);
+  const referencedPaths = photoOwners.flatMap(({ photos }) => photos).map(toPath);
+  return {
+    orphanedPhotos: storedPaths.filter((path) => !referencedPaths.includes(path)),
+    missingPhotos: referencedPaths.filter((path) => !storedPaths.includes(path)),
+    entries: [
+      ...RECORD_STORE_NAMES.flatMap((name) =>
+        keyById(`${voyageId}/${name}`, records[name].getState().records),
+      ),
+      ...DOCUMENT_STORE_NAMES.map((name) => [
+        `${voyageId}/${name}`,
+        records[name].getState().value ?? undefined,
+      ]),
+      ...keyById(`${voyageId}/track`, records.track.getState().points),
+      ...storedPaths.map((path) => [path, Buffer.from(services.disk.files.get(path)).toString()]),
+    ],
+  };
+}
+
+/** `updatedAt` is omitted, because repeating a step that had succeeded advances it. */
+function serializeValue(value) {
+  return JSON.stringify(value, (key, fieldValue) => (key === "updatedAt" ? undefined : fieldValue));
+}
+
+/** Returns everything that the user can observe. `values` has one JSON text per record, photo and setting. */
+export async function readDeviceState(device) {
+  const { voyages, siteEdits, settings, guide, recovery } = device.stores;
+  const voyageStates = await Promise.all(
+    voyages.getState().voyages.map(({ id }) => readVoyageState(device, id)),
+  );
+  const effectiveSettings = {
+    ...settings.getState(),
+    activeVoyageId: device.voyage?.id,
+    hasGuidePin: await guide.checkPin(TEST_GUIDE_PIN),
+  };
+  const entries = [
+    ...Object.entries(effectiveSettings),
+    ...keyById("voyages", voyages.getState().voyages),
+    ...keyById("sites", siteEdits.getState().records),
+    ...voyageStates.flatMap((state) => state.entries),
+  ];
+  return {
+    values: Object.fromEntries(entries.map(([key, value]) => [key, serializeValue(value)])),
+    orphanedPhotos: voyageStates.flatMap((state) => state.orphanedPhotos),
+    missingPhotos: voyageStates.flatMap((state) => state.missingPhotos),
+    hasCorruptFile: recovery.getState().hasCorruptFile,
+  };
+}
