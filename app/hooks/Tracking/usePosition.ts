@@ -1,8 +1,9 @@
-import { useEffect } from "react";
+import { useCallback, useEffect, useSyncExternalStore } from "react";
 import { useStore } from "zustand";
 
 import { useStores } from "../../contexts/AppContext";
 import type { LocationStatus, PositionFix } from "../../types/position";
+import { useAppNavigation } from "../Common/useAppNavigation";
 import { useVoyageRecords } from "../Voyage/useVoyageRecords";
 
 export function useLocationStatus(): LocationStatus {
@@ -14,10 +15,31 @@ export function useLastKnownFix(): PositionFix | null {
   return useFixSelector((fix) => fix);
 }
 
-/** Derives a value from the last known fix, and re-renders only when the identity of that value changes. */
+/**
+ * Derives a value from the last known fix, and re-renders only when the identity of that value changes.
+ * A covered screen ignores fixes until it is focused again.
+ */
 export function useFixSelector<Value>(selectValue: (fix: PositionFix | null) => Value): Value {
-  const lastPoint = useStore(useVoyageRecords().track, (state) => state.points.at(-1));
-  return useStore(useStores().position, (state) => selectValue(state.latestFix ?? lastPoint ?? null));
+  const navigation = useAppNavigation();
+  const { position } = useStores();
+  const { track } = useVoyageRecords();
+
+  const subscribeToFixes = useCallback(
+    (onChange: () => void) => {
+      const notifyIfFocused = () => navigation.isFocused() && onChange();
+      const subscriptions = [
+        position.subscribe(notifyIfFocused),
+        track.subscribe(notifyIfFocused),
+        navigation.addListener("focus", onChange),
+      ];
+      return () => subscriptions.forEach((unsubscribe) => unsubscribe());
+    },
+    [navigation, position, track],
+  );
+
+  return useSyncExternalStore(subscribeToFixes, () =>
+    selectValue(position.getState().latestFix ?? track.getState().points.at(-1) ?? null),
+  );
 }
 
 /** Asks for location permission and keeps fixes arriving while the component is mounted, even with Tracking off. */
