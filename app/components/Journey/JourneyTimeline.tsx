@@ -51,6 +51,13 @@ export function JourneyTimeline({ voyage }: JourneyTimelineProps) {
     return () => subscription.remove();
   }, [editedIndex]);
 
+  // The export takes its snapshot when it opens, which can be before the autosave.
+  async function openExport() {
+    Keyboard.dismiss();
+    await drafts.saveDrafts();
+    navigation.navigate("JourneyExport");
+  }
+
   function renderDay(day: JourneyDay, index: number) {
     const title = formatDayTitle(day, sites);
     return (
@@ -86,12 +93,7 @@ export function JourneyTimeline({ voyage }: JourneyTimelineProps) {
           days.length === 0 ? null : (
             <>
               <TotalsSection journey={journey} />
-              <Button
-                label="Export journey"
-                icon="share-outline"
-                variant="outlined"
-                onPress={() => navigation.navigate("JourneyExport")}
-              />
+              <Button label="Export journey" icon="share-outline" variant="outlined" onPress={openExport} />
             </>
           )
         }

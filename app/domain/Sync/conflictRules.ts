@@ -1,4 +1,3 @@
-import type { ChecklistRun } from "../../types/checklist";
 import type { DiaryNote } from "../../types/diary";
 import type { Entry } from "../../types/record";
 import type { Sighting } from "../../types/sighting";
@@ -13,19 +12,6 @@ export function resolveSightingConflict(stored: Entry<Sighting>, incoming: Entry
   if (isTombstone(newer) || isOwnSighting(newer)) return newer;
   const isOwn = [stored, incoming].some((entry) => isLiveRecord(entry) && isOwnSighting(entry));
   return isOwn ? { ...newer, origin: "local" } : newer;
-}
-
-function isNewlyStarted(run: Entry<ChecklistRun>): boolean {
-  return isLiveRecord(run) && run.state === "open" && run.updatedAt === run.createdAt;
-}
-
-/** Every device derives the same run id, so starting a run must not undo its completion on another device. */
-export function resolveRunConflict(
-  stored: Entry<ChecklistRun>,
-  incoming: Entry<ChecklistRun>,
-): Entry<ChecklistRun> {
-  if (isNewlyStarted(stored) === isNewlyStarted(incoming)) return selectNewerEntry(stored, incoming);
-  return isNewlyStarted(stored) ? incoming : stored;
 }
 
 /** Keeps both texts, the older first, unless one contains the other. */

@@ -8,7 +8,7 @@ import type { Sighting } from "../../types/sighting";
 import type { SyncPayload } from "../../types/sync";
 import { isTombstone } from "../Records/syncFields";
 import { isOwnSighting } from "../Sightings/selectSightings";
-import { resolveDiaryConflict, resolveRunConflict, resolveSightingConflict } from "./conflictRules";
+import { resolveDiaryConflict, resolveSightingConflict } from "./conflictRules";
 import { isGuideModeLocked, isJourneyRestore, isSightingsOnly, type MergeContext } from "./mergeContext";
 import {
   mergeEntries,
@@ -74,7 +74,7 @@ export function createRecordMergers(payload: SyncPayload, context: MergeContext)
     track: mergeTrack,
     schedule: createMerger<ScheduleItem>(records.schedule),
     siteEdits: createMerger<SiteEdit>(records.siteEdits, { isProtected: () => areSitesProtected }),
-    checklistRuns: createMerger<ChecklistRun>(records.checklistRuns, { resolveConflict: resolveRunConflict }),
+    checklistRuns: createMerger<ChecklistRun>(records.checklistRuns),
     checklistEntries: createMerger<ChecklistEntry>(records.checklistEntries),
     headcounts: createMerger<HeadcountEntry>(records.headcounts),
     diary: createMerger<DiaryNote>(records.diary, {
