@@ -1,11 +1,11 @@
 import { Asset } from "expo-asset";
-import { downloadAsync } from "expo-asset/build/ExpoAsset";
 import { File, Paths } from "expo-file-system";
 
+import { downloadAsync } from "../../node_modules/expo-asset/build/ExpoAsset";
 import { expoAssetReader } from "./expoAssetReader";
 
 // Only the native call is mocked, so that the library's own Asset decides whether to make it.
-jest.mock("expo-asset/build/ExpoAsset", () => ({ downloadAsync: jest.fn() }));
+jest.mock("../../node_modules/expo-asset/build/ExpoAsset", () => ({ downloadAsync: jest.fn() }));
 
 const localFile = new File(Paths.cache, "hero.webp");
 
