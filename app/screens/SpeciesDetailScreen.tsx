@@ -31,7 +31,7 @@ export function SpeciesDetailScreen({ route }: ScreenProps<"SpeciesDetail">) {
       hero={<GalleryHero speciesId={species.id} />}
       footer={<Button label="Log sighting" icon="add-circle" onPress={() => openSightingForm(species.id)} />}
     >
-      <SpeciesChips species={species} isSeen={sightingCount > 0} />
+      <SpeciesChips species={species} />
       <Card>
         <StatisticStrip
           statistics={[

@@ -7,7 +7,6 @@ import { Row } from "../Common/Row";
 
 interface SpeciesChipsProps {
   species: Species;
-  isSeen: boolean;
 }
 
 const STATUS_TONES: Record<NonNullable<Species["status"]>, Tone> = {
@@ -20,7 +19,7 @@ const STATUS_TONES: Record<NonNullable<Species["status"]>, Tone> = {
   "Not Evaluated": "neutral",
 };
 
-export function SpeciesChips({ species, isSeen }: SpeciesChipsProps) {
+export function SpeciesChips({ species }: SpeciesChipsProps) {
   const { likelySpecies, locality } = useLikelySpecies();
   const isLikelyHere = locality.region !== undefined && likelySpecies.includes(species);
   return (
@@ -28,7 +27,6 @@ export function SpeciesChips({ species, isSeen }: SpeciesChipsProps) {
       <Chip label={SPECIES_GROUP_LABELS[species.group].singular} />
       {species.status && <Chip label={species.status} tone={STATUS_TONES[species.status]} />}
       {isLikelyHere && <Chip label="Likely here" tone="secondary" />}
-      {isSeen && <Chip label="Seen" icon="checkmark-circle" tone="secondary" />}
     </Row>
   );
 }

@@ -1,6 +1,6 @@
 import type { IdentificationAnswers, QuestionId } from "../../types/identification";
 
-export interface QuestionnaireState {
+interface QuestionnaireState {
   answers: IdentificationAnswers;
   step: QuestionId | "results";
   /** True while one answer is being changed from the results, to which Next and Back then return. */
