@@ -39,7 +39,7 @@ export function PlanCodeScreen({ navigation, route }: ScreenProps<"PlanCode">) {
   return (
     <Screen
       title="Share Plan"
-      subtitle={formatDayHeading(voyage, date)}
+      subtitle={formatDayHeading(voyage, date, "EEE d MMM")}
       footer={
         codes && <Button label="Print or share PDF" icon="print" onPress={() => printing.runAction(codes)} />
       }

@@ -1,4 +1,4 @@
-import { useState } from "react";
+import { useMemo, useState } from "react";
 import { ScrollView, StyleSheet } from "react-native";
 
 import { Button } from "../components/Common/Button";
@@ -24,7 +24,7 @@ export function ScheduleScreen({ navigation, route }: ScreenProps<"Schedule">) {
   const [sheet, setSheet] = useState<OpenSheet | null>(null);
   const items = useRecords(useVoyageRecords().schedule);
   const dayItems = useDayItems(date);
-  const copyableItems = selectCopyableItems(items, items, date);
+  const copyableItems = useMemo(() => selectCopyableItems(items, items, date), [items, date]);
   const openCopyDay = copyableItems.length > 0 ? () => setSheet({ name: "copyDay" }) : undefined;
   const closeSheet = () => setSheet(null);
 

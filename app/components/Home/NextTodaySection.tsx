@@ -1,3 +1,6 @@
+import { StyleSheet, View } from "react-native";
+
+import { SPACING } from "../../constants/layout";
 import { useTheme } from "../../contexts/ThemeContext";
 import { formatCountdown } from "../../domain/Schedule/scheduleText";
 import { hasItemStarted } from "../../domain/Schedule/scheduleTiming";
@@ -45,13 +48,13 @@ export function NextTodaySection({ voyage }: NextTodaySectionProps) {
     );
   }
   return (
-    <>
+    <View style={styles.section}>
       {!isOutdoor && (
         <SectionTitle icon="time" title={heading}>
           <ChipButton label="Full day" onPress={openDayPlan} />
         </SectionTitle>
       )}
-      <Card onPress={openDayPlan}>
+      <Card onPress={openDayPlan} style={styles.card}>
         {items.map((item) => (
           <NextItemRow
             key={item.id}
@@ -66,6 +69,11 @@ export function NextTodaySection({ voyage }: NextTodaySectionProps) {
           </AppText>
         ) : null}
       </Card>
-    </>
+    </View>
   );
 }
+
+const styles = StyleSheet.create({
+  section: { gap: 4 },
+  card: { padding: SPACING.gap },
+});

@@ -57,7 +57,7 @@ export function CyclingQrCode({ codes }: CyclingQrCodeProps) {
             variant="disc"
             onPress={() => setIsPaused(!isPaused)}
           />
-          <IconButton icon="play-skip-forward" label="Next code" variant="disc" onPress={showNextCode} />
+          <IconButton icon="chevron-forward" label="Next code" variant="disc" onPress={showNextCode} />
         </Row>
       )}
     </Card>

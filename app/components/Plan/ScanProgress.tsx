@@ -46,7 +46,7 @@ export function ScanProgress({ frames }: ScanProgressProps) {
       <FrameIndicator count={count} filledNumbers={readNumbers} />
       <AppText variant="secondary" color="textSecondary">
         {missingNumbers.length > 0
-          ? `Still looking for code ${missingNumbers.join(", ")}`
+          ? `Still to read: ${missingNumbers.join(", ")}. On paper, it helps to cover the other codes.`
           : "That's the whole plan"}
       </AppText>
     </Card>

@@ -29,7 +29,12 @@ export function DayScreen({ title, today, date, footer, children, onChangeDate }
     );
   }
   return (
-    <Screen title={title} subtitle={formatDayHeading(voyage, date)} isScrolling={false} footer={footer}>
+    <Screen
+      title={title}
+      subtitle={formatDayHeading(voyage, date, "EEE d MMM")}
+      isScrolling={false}
+      footer={footer}
+    >
       <DatePills voyage={voyage} today={today} value={date} onChange={onChangeDate} />
       {children}
     </Screen>

@@ -17,7 +17,7 @@ const STATUS_STYLES: Record<
   { fill: ColorName; border: ColorName; content: ColorName; icon?: IconName }
 > = {
   planned: { fill: "card", border: "primary", content: "primary" },
-  done: { fill: "success", border: "success", content: "onFill", icon: "checkmark" },
+  done: { fill: "success", border: "success", content: "onFill", icon: "checkmark-sharp" },
   cancelled: { fill: "control", border: "border", content: "textSecondary", icon: "close" },
 };
 
@@ -31,7 +31,9 @@ export function ItemMarker({ status, plannedIcon }: ItemMarkerProps) {
   };
   return (
     <View style={styles.frame}>
-      <View style={[styles.disc, discStyle]}>{icon && <Icon name={icon} size={18} color={content} />}</View>
+      <View style={[styles.disc, discStyle]}>
+        {icon && <Icon name={icon} size={status === "planned" ? 18 : 22} color={content} />}
+      </View>
     </View>
   );
 }

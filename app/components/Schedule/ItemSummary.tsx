@@ -3,7 +3,6 @@ import { StyleSheet, View } from "react-native";
 import { formatCancellation, formatEndTime } from "../../domain/Schedule/scheduleText";
 import type { ScheduleItem } from "../../types/schedule";
 import { AppText } from "../Common/AppText";
-import { Row } from "../Common/Row";
 
 interface ItemSummaryProps {
   item: ScheduleItem;
@@ -17,14 +16,14 @@ export function ItemSummary({ item, tag }: ItemSummaryProps) {
   const statusText = isCancelled ? formatCancellation(item) : formatEndTime(item);
   return (
     <View style={styles.summary}>
-      <Row isWrapping gap={0} style={styles.heading}>
+      <View style={styles.heading}>
         <AppText isTabular variant="section" color={color}>
           {item.time}
         </AppText>
         <AppText variant="chip" color={item.status === "planned" ? "primaryText" : "textSecondary"}>
           {tag}
         </AppText>
-      </Row>
+      </View>
       <AppText variant="cardTitle" color={color} style={isCancelled && styles.cancelledTitle}>
         {item.title}
       </AppText>
@@ -44,6 +43,6 @@ export function ItemSummary({ item, tag }: ItemSummaryProps) {
 
 const styles = StyleSheet.create({
   summary: { gap: 2, paddingHorizontal: 14, paddingVertical: 11 },
-  heading: { columnGap: 8, alignItems: "baseline" },
+  heading: { flexDirection: "row", flexWrap: "wrap", columnGap: 8, alignItems: "baseline" },
   cancelledTitle: { textDecorationLine: "line-through" },
 });

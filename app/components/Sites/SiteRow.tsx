@@ -18,7 +18,7 @@ interface SiteRowProps extends SiteMatch {
 const MAP_WIDTH_KM = 12;
 
 export function SiteRow({ site, distanceM, isSuggested, onPress }: SiteRowProps) {
-  const { colors, outline } = useTheme();
+  const { colors, isOutdoor } = useTheme();
   const units = useSetting("units");
   const tags = joinParts(isSuggested && "Nearest", site.bundled ? site.edited && "Edited" : "Added");
   const details = joinParts(distanceM !== undefined && formatDistance(distanceM, units), site.region);
@@ -29,11 +29,13 @@ export function SiteRow({ site, distanceM, isSuggested, onPress }: SiteRowProps)
       onPress={onPress}
       style={styles.row}
     >
-      <MapExcerpt
-        markers={[{ kind: "site", position: site }]}
-        minWidthKm={MAP_WIDTH_KM}
-        style={[styles.map, { borderColor: colors.border }, outline]}
-      />
+      {!isOutdoor && (
+        <MapExcerpt
+          markers={[{ kind: "site", position: site }]}
+          minWidthKm={MAP_WIDTH_KM}
+          style={[styles.map, { borderColor: colors.border }]}
+        />
+      )}
       <View style={styles.text}>
         {tags ? (
           <AppText variant="overline" color="primaryText">

@@ -15,10 +15,10 @@ export function formatDate(date: CalendarDate, pattern = "d MMMM yyyy"): string 
 }
 
 /** "Day 5 · Saturday 9 January". A date outside the voyage has a year and no day number. */
-export function formatDayHeading(voyage: VoyageDates, date: CalendarDate): string {
+export function formatDayHeading(voyage: VoyageDates, date: CalendarDate, pattern = "EEEE d MMMM"): string {
   const dayNumber = getDayNumber(voyage, date);
-  if (dayNumber < 1 || hasVoyageEnded(voyage, date)) return formatDate(date, "EEEE d MMMM yyyy");
-  return `Day ${dayNumber} · ${formatDate(date, "EEEE d MMMM")}`;
+  if (dayNumber < 1 || hasVoyageEnded(voyage, date)) return formatDate(date, `${pattern} yyyy`);
+  return `Day ${dayNumber} · ${formatDate(date, pattern)}`;
 }
 
 /** "5–15 Jan 2027", or "From 5 Jan 2027" without an end date. */

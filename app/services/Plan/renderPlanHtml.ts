@@ -12,15 +12,16 @@ import { renderDocument } from "../Pdf/renderDocument";
 
 const { colors } = STANDARD_THEME;
 
+// The codes are far apart, because expo-camera reports one code per video frame.
 const STYLES = `
   h1 { font-size: 28px; }
   h2 { font-size: 16px; }
   table { width: 100%; margin: 12px 0 16px; border-collapse: collapse; border-top: 2px solid ${colors.primary}; }
-  td { padding: 6px 0; border-bottom: 1px solid ${colors.border}; vertical-align: baseline; }
+  td { padding: 4px 0; border-bottom: 1px solid ${colors.border}; vertical-align: baseline; }
   td strong { margin-right: 8px; font-size: 14px; }
   .time { width: 64px; font-size: 15px; font-weight: 700; color: ${colors.primaryText}; }
   .cancelled strong { text-decoration: line-through; }
-  .codes { display: flex; flex-wrap: wrap; margin-top: 6px; text-align: center; }
+  .codes { display: flex; flex-wrap: wrap; column-gap: 12%; margin-top: 6px; text-align: center; }
   .codes figure { width: 25%; }
   .codes svg { border-radius: 0; }
 `;
