@@ -62,7 +62,6 @@ export function LandingSiteDetailScreen({ navigation, route }: ScreenProps<"Land
             label={`Visited ${formatDate(lastLanding.date, "d MMM")}`}
           />
         )}
-        {site.hasSiteGuideline && <Chip tone="success" label="Has a Treaty guideline" />}
         {(site.edited || !site.bundled) && (
           <Chip
             tone="neutral"

@@ -24,7 +24,7 @@ export function WildlifeCodeScreen() {
       <Banner
         tone="secondary"
         icon="information-circle"
-        title="Your guide's word comes first"
+        title="Ask your guide for today's distances"
         message="The 5 m rule dates from 2024. The other distances come from guidance of 2002–2011 and may have changed."
       />
       {WILDLIFE_CODE.map(({ id, title, rules }) => (

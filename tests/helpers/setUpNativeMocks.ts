@@ -1,4 +1,5 @@
 import { configure } from "@testing-library/react-native";
+import { ScrollView } from "react-native";
 import { setUpTests } from "react-native-reanimated";
 
 setUpTests();
@@ -12,6 +13,9 @@ jest.mock("@gorhom/bottom-sheet", () => ({
   __esModule: true,
   ...jest.requireActual("@gorhom/bottom-sheet/mock"),
 }));
+
+// Reanimated warns about a scroll view that has no native tag.
+ScrollView.prototype.getScrollableNode = () => 1;
 
 // FlashList renders only what fits its measured size.
 jest.mock("@shopify/flash-list/dist/recyclerview/utils/measureLayout", () => ({

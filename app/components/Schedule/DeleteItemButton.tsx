@@ -23,7 +23,8 @@ function buildConfirmation({ title }: ScheduleItem, checklist: LandingChecklist 
     };
   }
   const { tickedCount, headcount, ashoreCount } = checklist;
-  const contents = `${formatCount(tickedCount, "tick")}, ${formatCount(headcount.entries.length, "boat")} counted`;
+  const headcountText = headcount.entries.length > 0 ? " and a headcount" : "";
+  const contents = formatCount(tickedCount, "tick") + headcountText;
   return {
     title: "Delete its checklist too?",
     message: `The checklist of “${title}” (${contents}) will be deleted with it. To keep the checklist, mark the item as cancelled instead.`,

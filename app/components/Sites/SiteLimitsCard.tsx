@@ -12,6 +12,13 @@ interface SiteLimitsCardProps {
   site: LandingSite;
 }
 
+function describeCaveats(site: LandingSite): string {
+  const source = site.hasSiteGuideline ? "Antarctic Treaty guideline for this site" : "guideline or permit";
+  const revisionCaveat = `Limits get revised: check the current ${source} before landing.`;
+  const hasUnknownLimit = SITE_LIMITS.some(({ name }) => !site[name]);
+  return hasUnknownLimit ? `Unknown doesn't mean unlimited. ${revisionCaveat}` : revisionCaveat;
+}
+
 export function SiteLimitsCard({ site }: SiteLimitsCardProps) {
   return (
     <DisclosureCard icon="people" title="Limits">
@@ -35,8 +42,7 @@ export function SiteLimitsCard({ site }: SiteLimitsCardProps) {
       })}
       <Divider />
       <AppText variant="secondary" color="textSecondary">
-        Unknown doesn’t mean unlimited, and limits get revised. Check the current guideline or permit before
-        landing.
+        {describeCaveats(site)}
       </AppText>
     </DisclosureCard>
   );

@@ -12,7 +12,9 @@ interface SiteRulesSectionProps {
 
 function describeAuthorship({ bundled, edited }: LandingSite): string {
   if (!bundled) return "Written by a guide";
-  return edited ? "Model-written advice, edited by a guide" : "Model-written advice";
+  return edited
+    ? "Model-written advice, edited by a guide"
+    : "Rules without a figure are model-written advice";
 }
 
 export function SiteRulesSection({ site }: SiteRulesSectionProps) {
@@ -30,7 +32,7 @@ export function SiteRulesSection({ site }: SiteRulesSectionProps) {
         <DisclosureCard icon="footsteps" title="Visit rules">
           <TextList lines={siteRules} />
           <AppText variant="caption" color="textSecondary">
-            {describeAuthorship(site)}. Not an official site guideline.
+            {describeAuthorship(site)}. This is not an official site guideline.
           </AppText>
         </DisclosureCard>
       )}

@@ -12,7 +12,7 @@ import { renderDocument } from "../Pdf/renderDocument";
 
 const { colors } = STANDARD_THEME;
 
-// The codes are far apart, because expo-camera reports one code per video frame.
+// The codes are far apart, because on Android expo-camera reports one code per video frame.
 const STYLES = `
   h1 { font-size: 28px; }
   h2 { font-size: 16px; }

@@ -129,6 +129,10 @@ export const scenarios: Scenario[] = [
   {
     name: "plan-imported-home",
     initialData: "none",
-    runSteps: (app) => joinVoyage(app).then(() => app.pressControls("Back")),
+    async runSteps(app) {
+      await joinVoyage(app);
+      await app.pressControls("Back");
+      await app.scrollToText(VOYAGE.name);
+    },
   },
 ];
