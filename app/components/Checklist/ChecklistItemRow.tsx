@@ -58,6 +58,7 @@ export function ChecklistItemRow({ status, item, onSkip }: ChecklistItemRowProps
           {detail ? (
             <AppText
               variant={item.isBlocked ? "chip" : "caption"}
+              numberOfLines={canSkip ? 4 : undefined}
               color={item.isBlocked && item.state === "open" ? "dangerText" : "textSecondary"}
             >
               {detail}

@@ -1,3 +1,6 @@
+import { StyleSheet, View } from "react-native";
+
+import { SPACING } from "../../constants/layout";
 import { useAppNavigation } from "../../hooks/Common/useAppNavigation";
 import { GradientTile } from "../Common/GradientTile";
 import { SectionTitle } from "../Common/SectionTitle";
@@ -31,7 +34,7 @@ const TOOL_TILES = [
 export function GuideToolsSection() {
   const navigation = useAppNavigation();
   return (
-    <>
+    <View style={styles.section}>
       <SectionTitle icon="compass" title="Tools" />
       <TileGrid>
         {TOOL_TILES.map(({ routeName, ...tileProps }) => (
@@ -46,6 +49,10 @@ export function GuideToolsSection() {
         subtitle="Share records with other phones by file"
         onPress={() => navigation.navigate("Sync")}
       />
-    </>
+    </View>
   );
 }
+
+const styles = StyleSheet.create({
+  section: { gap: SPACING.gap },
+});

@@ -21,7 +21,7 @@ interface NextLandingSectionProps {
 }
 
 export function NextLandingSection({ landing }: NextLandingSectionProps) {
-  const { isOutdoor } = useTheme();
+  const { isOutdoor, colors } = useTheme();
   const { utcOffsets, now, today } = useShipTime();
   const startChecklist = useStartChecklist();
   const site = useLandingSite(landing.landingSiteId);
@@ -30,7 +30,12 @@ export function NextLandingSection({ landing }: NextLandingSectionProps) {
   return (
     <>
       <Row accessible>
-        {site && !isOutdoor && <MapExcerpt markers={[{ kind: "site", position: site }]} style={styles.map} />}
+        {site && !isOutdoor && (
+          <MapExcerpt
+            markers={[{ kind: "site", position: site }]}
+            style={[styles.map, { borderColor: colors.border }]}
+          />
+        )}
         <View style={styles.text}>
           <AppText variant="overline" color="primaryText">
             {formatLandingTime(landing, today)}
@@ -58,6 +63,6 @@ export function NextLandingSection({ landing }: NextLandingSectionProps) {
 }
 
 const styles = StyleSheet.create({
-  map: { width: 76, height: 76, borderRadius: RADII.control },
+  map: { width: 76, height: 76, borderWidth: 1, borderRadius: RADII.control },
   text: { flex: 1, gap: 2 },
 });

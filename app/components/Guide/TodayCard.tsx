@@ -24,7 +24,7 @@ export function TodayCard({ nextLanding, openChecklists }: TodayCardProps) {
       <StatisticStrip
         statistics={[
           { value: formatNumber(ashoreCount), label: "Ashore" },
-          { value: formatNumber(openItemCount), label: `${pluralize(openItemCount, "Check")} left` },
+          { value: formatNumber(openItemCount), label: pluralize(openItemCount, "Open check") },
           { value: formatNumber(sightingCount), label: "Logged today" },
         ]}
       />

@@ -53,7 +53,7 @@ export const QuickLogTile = memo(function QuickLogTile(props: QuickLogTileProps)
         <SpeciesImage isThumbnail speciesId={species.id} style={styles.image} />
       </View>
       <View style={styles.name}>
-        <AppText variant="chip" align="center">
+        <AppText variant="chip" align={isOutdoor ? "left" : "center"}>
           {species.commonName}
         </AppText>
       </View>
@@ -85,7 +85,7 @@ const createStyles = ({ colors, elevation, isOutdoor }: Theme) =>
     failedTile: { outlineWidth: 4, outlineStyle: "solid", outlineColor: colors.danger },
     // Outdoors the image is smaller, so that the count is beside it and not over it.
     imageFrame: isOutdoor
-      ? { width: 64, marginTop: 4, marginLeft: 4, borderRadius: 9, overflow: "hidden" }
+      ? { width: 64, marginTop: 6, marginLeft: 6, borderRadius: 9, overflow: "hidden" }
       : {
           aspectRatio: 1.25,
           borderTopLeftRadius: RADII.card,
@@ -93,7 +93,13 @@ const createStyles = ({ colors, elevation, isOutdoor }: Theme) =>
           overflow: "hidden",
         },
     image: { width: "100%", aspectRatio: 1 },
-    name: { flexGrow: 1, minHeight: 42, justifyContent: "center", padding: 4 },
+    name: {
+      flexGrow: 1,
+      minHeight: 42,
+      justifyContent: "center",
+      paddingVertical: 4,
+      paddingHorizontal: isOutdoor ? 6 : 4,
+    },
     badges: { position: "absolute", top: 4, right: 4, alignItems: "flex-end", gap: 4 },
     badge: {
       minWidth: isOutdoor ? 38 : 26,

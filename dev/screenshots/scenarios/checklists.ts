@@ -12,9 +12,10 @@ export const scenarios: Scenario[] = [
   buildGuideScenario("checklists-no-voyage", "none", (app) => app.pressControls("Checklist")),
   buildGuideScenario("checklists-empty", "emptyVoyage", (app) => app.pressControls("Checklist")),
   buildGuideScenario("checklists-filled", "sampleVoyage", (app) => app.pressControls("Checklist")),
-  buildGuideScenario("checklists-not-started", "sampleVoyage", (app) =>
-    app.pressControls("Checklist", /^Neko Harbour/, "Delete checklist", "Delete"),
-  ),
+  buildGuideScenario("checklists-not-started", "sampleVoyage", async (app) => {
+    await app.pressControls("Checklist", /^Neko Harbour/, "Delete checklist", "Delete");
+    await app.findText("Not started").waitFor();
+  }),
   buildGuideScenario("checklist-run-open", "sampleVoyage", recordDifferingCounts),
   buildGuideScenario("checklist-run-blocked", "sampleVoyage", async (app) => {
     await recordDifferingCounts(app);
