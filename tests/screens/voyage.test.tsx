@@ -3,6 +3,7 @@ import { BackHandler } from "react-native";
 
 import { getVoyagePath } from "../../app/services/Storage/storagePaths";
 import { buildVoyageContent } from "../helpers/factories";
+import { openMap } from "../helpers/mapScreen";
 import {
   emitFix,
   fillField,
@@ -160,6 +161,15 @@ describe("Home", () => {
 
     expect(screen.getByText("A damaged file was set aside")).toBeOnTheScreen();
   });
+});
+
+it("offers tracking with the screen off when Tracking is switched on in Map", async () => {
+  const { services } = await renderAppWithVoyage();
+  await openMap();
+
+  await pressControls("Tracking", "Keep tracking with the screen off");
+
+  expect(services.positionSource.isBackgroundActive).toBe(true);
 });
 
 describe("the app shell", () => {

@@ -1,3 +1,7 @@
+import { useState } from "react";
+import { StyleSheet, View } from "react-native";
+
+import { SPACING } from "../../constants/layout";
 import { useTheme } from "../../contexts/ThemeContext";
 import { formatCoordinates, formatSpeed } from "../../domain/Geo/formatGeo";
 import { isStaleFix } from "../../domain/Track/interpretFix";
@@ -8,9 +12,14 @@ import { useLastKnownFix, useLocationStatus } from "../../hooks/Tracking/usePosi
 import { useActiveVoyage } from "../../hooks/Voyage/useActiveVoyage";
 import { joinParts } from "../../utils/formatText";
 import { Card } from "../Common/Card";
+import { Divider } from "../Common/Divider";
+import { IconButton } from "../Common/IconButton";
 import { ListRow } from "../Common/ListRow";
+import { Row } from "../Common/Row";
+import { BackgroundTrackingRow } from "../Tracking/BackgroundTrackingRow";
 import { TrackingRow } from "../Tracking/TrackingRow";
 
+/** Switching Tracking on expands the card, which offers tracking with the screen off. */
 export function TrackingCard() {
   const navigation = useAppNavigation();
   const voyage = useActiveVoyage();
@@ -20,6 +29,7 @@ export function TrackingCard() {
   const isLocationGranted = useLocationStatus() === "granted";
   const { floatingShadow } = useTheme();
   const now = useNow();
+  const [isExpanded, setIsExpanded] = useState(false);
 
   function describePosition(): string {
     if (fix) {
@@ -36,7 +46,24 @@ export function TrackingCard() {
   return (
     <Card isFlush style={{ boxShadow: floatingShadow }}>
       {voyage ? (
-        <TrackingRow subtitle={describePosition()} />
+        <>
+          <Row gap={0}>
+            <IconButton
+              icon={isExpanded ? "chevron-down" : "chevron-up"}
+              label={isExpanded ? "Hide tracking options" : "Show tracking options"}
+              onPress={() => setIsExpanded(!isExpanded)}
+            />
+            <View style={styles.trackingRow}>
+              <TrackingRow subtitle={describePosition()} onToggle={setIsExpanded} />
+            </View>
+          </Row>
+          {isExpanded && (
+            <>
+              <Divider />
+              <BackgroundTrackingRow />
+            </>
+          )}
+        </>
       ) : (
         <ListRow
           icon="boat"
@@ -48,3 +75,7 @@ export function TrackingCard() {
     </Card>
   );
 }
+
+const styles = StyleSheet.create({
+  trackingRow: { flex: 1, marginLeft: -SPACING.card },
+});

@@ -5,11 +5,15 @@ import { ListRow } from "../Common/ListRow";
 
 interface TrackingRowProps {
   subtitle: string;
+  onToggle?(isEnabled: boolean): void;
 }
 
-export function TrackingRow({ subtitle }: TrackingRowProps) {
+export function TrackingRow({ subtitle, onToggle }: TrackingRowProps) {
   const { position } = useStores();
   const isEnabled = useSetting("trackingEnabled");
-  const toggle = useAsyncAction(() => position.setTracking(!isEnabled));
+  const toggle = useAsyncAction(() => {
+    onToggle?.(!isEnabled);
+    return position.setTracking(!isEnabled);
+  });
   return <ListRow title="Tracking" subtitle={subtitle} isOn={isEnabled} onPress={toggle.runAction} />;
 }

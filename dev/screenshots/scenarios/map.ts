@@ -23,6 +23,7 @@ async function openPinList(app: AppDriver, sightingCount: number): Promise<void>
 
 export const scenarios: Scenario[] = [
   { ...buildMapScenario("map-no-voyage"), initialData: "none" },
+  buildMapScenario("map-tracking-options", "Show tracking options"),
   { ...buildMapScenario("map-new-voyage"), initialData: "emptyVoyage" },
   buildMapScenario("map-following"),
   buildMapScenario("map-whole-voyage", "Show the whole voyage"),
