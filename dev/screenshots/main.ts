@@ -21,6 +21,7 @@ const VARIANTS = [
   { viewport: PHONE_VIEWPORT, outdoorMode: true },
 ];
 const MAX_ERROR_LENGTH = 300;
+const WORKER_COUNT = 3;
 const GAP_PX = 12;
 const LAYOUT_DELAY_MS = 450;
 
@@ -82,7 +83,13 @@ async function main(): Promise<void> {
   const browser = await launchChromium();
   await mkdir(OUTPUT_DIRECTORY, { recursive: true });
   try {
-    for (const scenario of scenarios) await captureScenario(browser, url, Number(values.scale), scenario);
+    // The workers share one iterator, so each scenario is captured once.
+    const pendingScenarios = scenarios.values();
+    const runWorker = async () => {
+      for (const scenario of pendingScenarios)
+        await captureScenario(browser, url, Number(values.scale), scenario);
+    };
+    await Promise.all(Array.from({ length: WORKER_COUNT }, runWorker));
   } finally {
     await browser.close();
     server?.close();
