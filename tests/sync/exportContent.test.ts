@@ -1,5 +1,5 @@
 import { readPinRecord } from "../../app/services/Guide/pinStorage";
-import { buildTrackPoint } from "../helpers/factories";
+import { buildSightingContent, buildTrackPoint } from "../helpers/factories";
 import { exportFile, importFile, openFile, readArchiveText, sendFile } from "../helpers/syncFiles";
 import {
   DIARY_TEXT,
@@ -117,3 +117,19 @@ it("keeps a note with an emoji, quotes, a newline, markup and a leading = unchan
 
   expect(getSightings(await restartDevice(receiver))).toMatchObject([{ note }]);
 });
+
+it.each([
+  ["traveller", 0],
+  ["guide", 0],
+  ["team", 0],
+  ["journey", 1],
+])(
+  "gives a %s file %d of the sightings with a position outside the voyage's dates",
+  async (kind, expectedCount) => {
+    const device = await startDeviceWithVoyage({ startDate: "2027-01-05" });
+    const homeFields = { observedAt: "2026-12-20T12:00:00.000Z", lat: 51.5, lon: -0.1, loggedBy: "guide" };
+    await device.records.sightings.addRecord(buildSightingContent(homeFields));
+
+    expect((await exportRecords(device, kind)).sightings).toHaveLength(expectedCount);
+  },
+);

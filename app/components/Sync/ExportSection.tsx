@@ -21,7 +21,8 @@ interface ExportSectionProps {
 /** Says what a file of `kind` holds and how large it is, and shares it. It requires an active voyage. */
 export function ExportSection({ kind }: ExportSectionProps) {
   const isJourney = kind === "journey";
-  const { summary, partsWithPhotos, partsWithoutPhotos, hasFailed, retryPlanning } = useExportPlan(kind);
+  const { summary, offVoyageCount, partsWithPhotos, partsWithoutPhotos, hasFailed, retryPlanning } =
+    useExportPlan(kind);
   const [includesPhotos, setIncludesPhotos] = useState(isJourney);
   const parts = includesPhotos ? partsWithPhotos : partsWithoutPhotos;
   const photoCount = sumValues(partsWithPhotos ?? [], ({ photoNames }) => photoNames.length);
@@ -36,7 +37,7 @@ export function ExportSection({ kind }: ExportSectionProps) {
         photoCount={isJourney ? photoCount : 0}
         byteCount={parts && sumValues(parts, ({ estimatedByteCount }) => estimatedByteCount)}
       />
-      {summary.rows.length + summary.deletionCount === 0 && (
+      {summary.rows.length + summary.deletionCount + offVoyageCount === 0 && (
         <Banner
           tone="secondary"
           icon="information-circle"
@@ -44,7 +45,7 @@ export function ExportSection({ kind }: ExportSectionProps) {
           message="The file will hold only the voyage's name, dates and ship time."
         />
       )}
-      {!isJourney && <OffVoyageBanner sightingCount={summary.offVoyagePositionCount} />}
+      <OffVoyageBanner sightingCount={offVoyageCount} />
       {!isJourney && photoCount > 0 && (
         <ListCard>
           <ListRow

@@ -2,7 +2,7 @@ import { formatCount } from "../../utils/formatText";
 import { Banner } from "../Common/Banner";
 
 interface OffVoyageBannerProps {
-  /** The exported sightings that have a position and lie outside the voyage's dates. */
+  /** The sightings that are left out because their position was taken outside the voyage's dates. */
   sightingCount: number;
 }
 
@@ -11,8 +11,8 @@ export function OffVoyageBanner({ sightingCount }: OffVoyageBannerProps) {
   return (
     <Banner
       icon="home"
-      title={`${formatCount(sightingCount, "sighting")} outside the voyage's dates`}
-      message="Sightings keep their positions. One logged at home would show where you live."
+      title={`${formatCount(sightingCount, "sighting")} outside the voyage's dates left out`}
+      message="One logged at home would show where you live. If the dates are wrong, edit the voyage in Settings."
     />
   );
 }

@@ -23,6 +23,12 @@ async function listWarningKinds() {
 }
 
 describe("species", () => {
+  it("lists a sighting outside the voyage's dates without its position", async () => {
+    await addSightings(device, { observedAt: "2026-12-20T12:00:00.000Z", lat: 51.5, lon: -0.1 });
+
+    expect((await generateReport(device)).sightings.map(({ lat }) => lat)).toEqual([undefined]);
+  });
+
   it("totals each species over own and imported sightings, largest first", async () => {
     await addSightings(
       device,

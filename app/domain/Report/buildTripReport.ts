@@ -22,7 +22,7 @@ export function buildTripReport(sources: ReportSources): ReportModel {
   const { id, name, shipName, startDate, endDate, utcOffsets } = sources.voyage;
   const track = limitTrackToVoyage(sources.track, sources.voyage);
 
-  const sightings = listReportSightings(sources.sightings);
+  const sightings = listReportSightings(sources.sightings, sources.voyage);
   const countedSightings = sightings.filter(({ duplicateOfId }) => duplicateOfId === undefined);
   const species = calculateSpeciesTotals(countedSightings);
 

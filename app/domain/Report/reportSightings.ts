@@ -1,12 +1,15 @@
 import type { ReportSighting, SpeciesTotal } from "../../types/reportModel";
 import type { NamedSighting } from "../../types/sighting";
+import type { Voyage } from "../../types/voyage";
 import { compareStrings } from "../../utils/collections";
 import { getOrCreate } from "../../utils/getOrCreate";
 import { findExcludedDuplicates } from "../Duplicates/encounters";
 import { compareByObservationTime } from "../Sightings/selectSightings";
+import { createShareableSightingFilter } from "../Voyage/voyageDates";
 
 /** Earliest first. The fields are an allowlist: photo names and device ids stay out of the report. */
-export function listReportSightings(sightings: readonly NamedSighting[]): ReportSighting[] {
+export function listReportSightings(sightings: readonly NamedSighting[], voyage: Voyage): ReportSighting[] {
+  const isShareable = createShareableSightingFilter(voyage);
   const countedIds = findExcludedDuplicates(sightings);
   return [...sightings].sort(compareByObservationTime).map((sighting) => ({
     id: sighting.id,
@@ -16,9 +19,7 @@ export function listReportSightings(sightings: readonly NamedSighting[]): Report
     scientificName: sighting.taxon?.scientificName,
     group: sighting.group,
     count: sighting.count,
-    lat: sighting.lat,
-    lon: sighting.lon,
-    accuracyM: sighting.accuracyM,
+    ...(isShareable(sighting) && { lat: sighting.lat, lon: sighting.lon, accuracyM: sighting.accuracyM }),
     note: sighting.note,
     loggedBy: sighting.loggedBy,
     guideName: sighting.guideName,

@@ -2,23 +2,14 @@ import type { TrackPoint } from "../../types/position";
 import type { Entry, Role, SyncFields } from "../../types/record";
 import type { Sighting } from "../../types/sighting";
 import type { SyncKind, SyncRecords } from "../../types/sync";
-import type { Instant } from "../../types/time";
 import type { Voyage } from "../../types/voyage";
 import { isTombstone } from "../Records/syncFields";
 import { isOwnSighting } from "../Sightings/selectSightings";
-import { addDays } from "../Time/calendar";
-import { toInstant } from "../Time/shipTime";
+import { createShareableSightingFilter, createVoyageDateFilter } from "../Voyage/voyageDates";
 import { ALLOWED_RECORD_TYPES, pickRecords } from "./syncRecords";
 
 export function getOwnerRole(entry: Entry<Sighting>): Role {
   return isTombstone(entry) ? entry.role : entry.loggedBy;
-}
-
-/** Returns a test of whether an instant falls on one of the voyage's dates in ship time. */
-export function createVoyageDateFilter({ utcOffsets, startDate, endDate }: Voyage) {
-  const start = toInstant(utcOffsets, startDate, "00:00");
-  const end = endDate && toInstant(utcOffsets, addDays(endDate, 1), "00:00");
-  return (instant: Instant) => instant >= start && (!end || instant < end);
 }
 
 function omitLocalTombstones<SyncedRecord extends SyncFields>(entries: Entry<SyncedRecord>[]) {
@@ -37,6 +28,27 @@ function selectSightings(kind: SyncKind, entries: Entry<Sighting>[], deviceId: s
   return entries;
 }
 
+function omitOffVoyageSightings(
+  kind: SyncKind,
+  entries: Entry<Sighting>[],
+  voyage: Voyage,
+): Entry<Sighting>[] {
+  if (kind === "journey") return entries;
+  const isShareable = createShareableSightingFilter(voyage);
+  return entries.filter((entry) => isTombstone(entry) || isShareable(entry));
+}
+
+/** Counts the sightings that a file of `kind` leaves out because they lie outside the voyage's dates. */
+export function countOffVoyageSightings(
+  kind: SyncKind,
+  storedEntries: Entry<Sighting>[],
+  voyage: Voyage,
+  deviceId: string,
+): number {
+  const entries = selectSightings(kind, storedEntries, deviceId);
+  return entries.length - omitOffVoyageSightings(kind, entries, voyage).length;
+}
+
 /** A sync file's track is limited to the voyage's dates, so that it reveals no home address. */
 function selectTrack(kind: SyncKind, points: TrackPoint[], voyage: Voyage): TrackPoint[] {
   if (kind === "journey") return points;
@@ -51,8 +63,9 @@ export function selectExportRecords(
   voyage: Voyage,
   deviceId: string,
 ): SyncRecords {
+  const sightings = selectSightings(kind, omitLocalTombstones(storedRecords.sightings), deviceId);
   const sharedRecords = {
-    sightings: selectSightings(kind, omitLocalTombstones(storedRecords.sightings), deviceId),
+    sightings: omitOffVoyageSightings(kind, sightings, voyage),
     track: selectTrack(kind, storedRecords.track, voyage),
     schedule: omitLocalTombstones(storedRecords.schedule),
     siteEdits: omitLocalTombstones(storedRecords.siteEdits),

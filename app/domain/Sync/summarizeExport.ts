@@ -1,9 +1,6 @@
-import type { Sighting } from "../../types/sighting";
 import { RECORD_TYPES, type ContentType, type SyncPayload } from "../../types/sync";
-import { isLiveRecord } from "../Records/syncFields";
 import { formatDateRange } from "../Time/formatTime";
 import { toShipDate } from "../Time/shipTime";
-import { createVoyageDateFilter } from "./selectExportRecords";
 import { countEntries } from "./syncRecords";
 import { sumValues } from "../../utils/collections";
 
@@ -12,8 +9,6 @@ export interface ExportSummary {
   rows: { contentType: ContentType; count: number }[];
   deletionCount: number;
   trackDatesText: string | null;
-  /** Sightings whose position was taken outside the voyage's dates, and so can be a home address. */
-  offVoyagePositionCount: number;
 }
 
 function formatTrackDates({ voyage: { utcOffsets }, records: { track } }: SyncPayload): string | null {
@@ -27,19 +22,14 @@ function formatTrackDates({ voyage: { utcOffsets }, records: { track } }: SyncPa
 }
 
 export function summarizeExport(payload: SyncPayload): ExportSummary {
-  const { voyage, records } = payload;
+  const { records } = payload;
   const rows = RECORD_TYPES.map((contentType) => ({
     contentType,
     count: records[contentType].filter((entry) => !("deleted" in entry)).length,
   }));
-  const isDuringVoyage = createVoyageDateFilter(voyage);
-  const offVoyageSightings = records.sightings
-    .filter(isLiveRecord<Sighting>)
-    .filter(({ lat, observedAt }) => lat !== undefined && !isDuringVoyage(observedAt));
   return {
     rows: rows.filter(({ count }) => count > 0),
     deletionCount: countEntries(records) - sumValues(rows, ({ count }) => count),
     trackDatesText: formatTrackDates(payload),
-    offVoyagePositionCount: offVoyageSightings.length,
   };
 }

@@ -2,6 +2,7 @@ import { useEffect, useMemo, useState } from "react";
 
 import { useServices, useStores } from "../../contexts/AppContext";
 import { planExportParts, type ExportPart } from "../../domain/Sync/planExportParts";
+import { countOffVoyageSightings } from "../../domain/Sync/selectExportRecords";
 import { summarizeExport } from "../../domain/Sync/summarizeExport";
 import { planExportWithPhotos } from "../../services/Sync/exportArchive";
 import { buildExportPayload } from "../../stores/buildExportPayload";
@@ -15,6 +16,10 @@ export function useExportPlan(kind: SyncKind) {
   const [payload, setPayload] = useState(buildPayload);
   const [partsWithPhotos, setPartsWithPhotos] = useState<ExportPart[] | null>(null);
   const [hasFailed, setHasFailed] = useState(false);
+  const [offVoyageCount] = useState(() => {
+    const storedEntries = stores.voyages.getState().activeRecords.sightings.getEntries();
+    return countOffVoyageSightings(kind, storedEntries, payload.voyage, stores.settings.getState().deviceId);
+  });
 
   useEffect(() => {
     planExportWithPhotos(fileStorage, payload).then(setPartsWithPhotos, () => setHasFailed(true));
@@ -27,6 +32,7 @@ export function useExportPlan(kind: SyncKind) {
 
   return {
     summary: useMemo(() => summarizeExport(payload), [payload]),
+    offVoyageCount,
     partsWithoutPhotos: useMemo(() => planExportParts(payload, new Map()), [payload]),
     /** Null while the photos are being measured. */
     partsWithPhotos,

@@ -51,12 +51,21 @@ describe("summarizeOpenExport", () => {
     expect(summarizeOpenExport(buildOpenExport("ebird", [{ duplicateOfId: "other" }])).sightingCount).toBe(1);
   });
 
-  it("counts the included sightings outside the voyage's dates", () => {
+  it("counts the sightings outside the voyage's dates", () => {
     const sightings = [{}, { observedAt: "2026-12-20T12:00:00.000Z" }];
 
     expect(summarizeOpenExport(buildOpenExport("gpx", sightings)).offVoyageCount).toBe(1);
   });
 });
+
+it.each(["gpx", "ebird", "darwinCore"])(
+  "keeps a position outside the voyage's dates out of %s",
+  async (format) => {
+    const homeSighting = { observedAt: "2026-12-20T12:00:00.000Z", lat: 51.5074 };
+
+    expect(await exportText(format, [{}, homeSighting])).not.toContain("51.5074");
+  },
+);
 
 describe("GPX", () => {
   async function exportGpx(sightings, points = []) {

@@ -2,7 +2,7 @@ import { buildDarwinCoreCsv, selectDarwinCoreRecords } from "../../domain/OpenDa
 import { buildEbirdFiles, selectEbirdRecords } from "../../domain/OpenData/ebird";
 import { buildGpx, buildGpxSegments, selectGpxRecords } from "../../domain/OpenData/gpx";
 import type { OpenSelection } from "../../domain/OpenData/selectOpenRecords";
-import { createVoyageDateFilter } from "../../domain/Sync/selectExportRecords";
+import { createShareableSightingFilter, createVoyageDateFilter } from "../../domain/Voyage/voyageDates";
 import type { DeviceServices } from "../../types/deviceServices";
 import type { TrackPoint } from "../../types/position";
 import type { NamedSighting } from "../../types/sighting";
@@ -33,6 +33,10 @@ function selectExportedPoints({ voyage, points }: OpenExport): TrackPoint[] {
   return points.filter(({ recordedAt }) => isDuringVoyage(recordedAt));
 }
 
+function selectShareableSightings({ voyage, sightings }: OpenExport): NamedSighting[] {
+  return sightings.filter(createShareableSightingFilter(voyage));
+}
+
 const FORMAT_WRITERS: Record<OpenFormat, FormatWriter> = {
   gpx: {
     namePart: "track",
@@ -57,13 +61,13 @@ const FORMAT_WRITERS: Record<OpenFormat, FormatWriter> = {
 };
 
 export function summarizeOpenExport(openExport: OpenExport) {
-  const { format, voyage, sightings } = openExport;
+  const { format } = openExport;
+  const sightings = selectShareableSightings(openExport);
   const { records, omissions } = FORMAT_WRITERS[format].selectRecords(sightings);
-  const isDuringVoyage = createVoyageDateFilter(voyage);
   return {
     pointCount: format === "gpx" ? buildGpxSegments(selectExportedPoints(openExport)).flat().length : 0,
     sightingCount: records.length,
-    offVoyageCount: records.filter(({ observedAt }) => !isDuringVoyage(observedAt)).length,
+    offVoyageCount: openExport.sightings.length - sightings.length,
     omissions,
   };
 }
@@ -76,7 +80,7 @@ export function shareOpenExport(
 ): Promise<void> {
   const { namePart, extension, buildFiles } = FORMAT_WRITERS[openExport.format];
   const nameParts = [openExport.voyage.name, namePart];
-  const files = buildFiles(openExport);
+  const files = buildFiles({ ...openExport, sightings: selectShareableSightings(openExport) });
   if (files.length > 1) {
     const entries = files.map((text, index) => ({
       name: `${namePart}-${index + 1}.${extension}`,
