@@ -1,9 +1,6 @@
 import { screen } from "@testing-library/react-native";
-import { createHash } from "node:crypto";
-
 import { MINUTE_MS, SECOND_MS } from "../../app/constants/units";
 import { OTHER_GUIDE_PIN, TEST_GUIDE_PIN } from "../../dev/fixtures/guidePin";
-import { webCryptoProvider } from "../../dev/fakes/webCryptoProvider";
 import { buildSightingContent } from "../helpers/factories";
 import { startLockedDevice, startUnlockedDevice, submitWrongPins, suspendApp } from "../helpers/guideDevice";
 import {
@@ -15,13 +12,6 @@ import {
   restartApp,
   runAndFlush,
 } from "../helpers/renderApp";
-
-// Web Crypto resolves on another thread, which fake timers cannot flush.
-beforeEach(() => {
-  jest
-    .spyOn(webCryptoProvider, "computeSha256")
-    .mockImplementation(async (bytes) => createHash("sha256").update(bytes).digest());
-});
 
 async function enterPins(...pins) {
   for (const pin of pins) await pressControls(...pin, "Continue");

@@ -1,7 +1,10 @@
+import { createHash } from "node:crypto";
+
 import { act, fireEvent, render, screen } from "@testing-library/react-native";
 
 import { createApp } from "../../app/createApp";
 import { deviceComponents } from "../../app/device/deviceComponents";
+import { webCryptoProvider } from "../../dev/fakes/webCryptoProvider";
 import { TEST_GUIDE_PIN } from "../../dev/fixtures/guidePin";
 import { buildPositionFix } from "./factories";
 import { restartDevice, startDevice, startDeviceWithVoyage } from "./testDevice";
@@ -10,6 +13,13 @@ const CONTROL_ROLES = /^(button|link|radio|switch|checkbox)$/;
 
 beforeEach(() => {
   jest.useFakeTimers();
+});
+
+// Web Crypto resolves on another thread, which fake timers cannot flush.
+beforeEach(() => {
+  jest
+    .spyOn(webCryptoProvider, "computeSha256")
+    .mockImplementation(async (bytes) => createHash("sha256").update(bytes).digest());
 });
 
 /** Runs `action`, then lets pending promises, effects and due timers finish. */

@@ -1,7 +1,7 @@
 import { LinearGradient } from "expo-linear-gradient";
 import { StyleSheet, useWindowDimensions, View } from "react-native";
 
-import { RADII, SPACING } from "../../constants/layout";
+import { SPACING } from "../../constants/layout";
 import { useTheme } from "../../contexts/ThemeContext";
 import { formatGenerationTime, listKeyFigures } from "../../domain/Report/describeReport";
 import { formatDateRange } from "../../domain/Time/formatTime";

@@ -56,6 +56,22 @@ function renderOtherSightings({ tally, sightings }: JourneyDay): HtmlContent {
   );
 }
 
+/** The notes that no photo's caption prints, earliest first. */
+function renderSightingNotes(
+  { voyage }: BookContent,
+  day: JourneyDay,
+  photos: BookContent["photos"],
+): Html[] {
+  const captionedIds = new Set(photos.map(({ sighting }) => sighting.id));
+  return [...day.sightings].reverse().flatMap((sighting) => {
+    if (!sighting.note || captionedIds.has(sighting.id)) return [];
+    const label = joinParts(getSightingName(sighting), toShipTime(voyage.utcOffsets, sighting.observedAt));
+    return html`<p class="day-note unbroken">
+      <strong>${label}</strong><br />${renderLines(sighting.note)}
+    </p>`;
+  });
+}
+
 function renderPhotoRows({ voyage }: BookContent, photos: BookContent["photos"]): Html[] {
   const figures = photos.map(({ uri, sighting }, index) => {
     const isFirstOfSighting = photos[index - 1]?.sighting !== sighting;
@@ -69,7 +85,10 @@ function renderPhotoRows({ voyage }: BookContent, photos: BookContent["photos"])
     </figure>`;
   });
   return splitIntoChunks(figures, PHOTOS_PER_ROW).map(
-    (row) => html`<div class="unbroken"><div class="photos columns">${row}</div></div>`,
+    (row) =>
+      html`<div class="unbroken">
+        <div class="photos columns ${photos.length === 1 && "single"}">${row}</div>
+      </div>`,
   );
 }
 
@@ -87,6 +106,7 @@ export function renderBookDay(book: BookContent, day: JourneyDay): Html {
   ];
   return html`<section class="day">
     <div class="unbroken">${opening}</div>
-    ${otherPhotoRows} ${omittedCount > 0 && html`<p class="day-note secondary italic">${omissionNote}</p>`}
+    ${otherPhotoRows} ${renderSightingNotes(book, day, photos)}
+    ${omittedCount > 0 && html`<p class="day-note secondary italic">${omissionNote}</p>`}
   </section>`;
 }

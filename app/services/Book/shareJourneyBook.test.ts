@@ -64,6 +64,13 @@ describe("shareJourneyBook", () => {
     expect((await exportBook(device)).length).toBeLessThan(15 * 2 ** 20);
   });
 
+  it("prints each sighting's note once, with or without a photo", async () => {
+    const device = await startWithPhoto({}, { note: "On a nest" });
+    await addSightings(device, { note: "Porpoising" });
+
+    expect((await exportBook(device)).match(/On a nest|Porpoising/g)).toEqual(["On a nest", "Porpoising"]);
+  });
+
   it("illustrates the species list", async () => {
     const [, speciesList] = (await exportBook(await startWithPhoto())).split("1 species seen");
 
