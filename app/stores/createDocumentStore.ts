@@ -3,8 +3,6 @@ import { createStore } from "zustand/vanilla";
 import type { DataParser } from "../services/Storage/jsonStorage";
 import type { StoreContext } from "./storeContext";
 
-export type DocumentStore<Value> = ReturnType<typeof createDocumentStore<Value>>;
-
 /** A store for one optional value in the file at `path`. */
 export function createDocumentStore<Value>(
   context: StoreContext,

@@ -31,8 +31,6 @@ function createFakeHapticFeedback() {
   return { playedPatterns, playPattern: (pattern: HapticPattern) => playedPatterns.push(pattern) };
 }
 
-export type FakeServices = ReturnType<typeof createFakeServices>;
-
 /** A fake of every device service, for Node and browsers. `disk` bypasses `storageFaults`. */
 export function createFakeServices(disk: FileStorage = createMemoryFileStorage()) {
   const storageFaults: FaultControl = { fault: null, operationCount: 0 };

@@ -7,8 +7,6 @@ const STOPPED_CLOCK: Clock = {
   getUtcOffsetMinutes: () => -180,
 };
 
-export type FakeClock = ReturnType<typeof createFakeClock>;
-
 /** An adjustable clock. By default it stands at 12:00 on 9 January 2027 in UTC−3. */
 export function createFakeClock(baseClock = STOPPED_CLOCK) {
   let shiftMs = 0;

@@ -1,6 +1,6 @@
 import type { FileStorage } from "../../app/types/deviceServices";
 
-export interface StorageFault {
+interface StorageFault {
   /** "diskFull" fails whatever needs space; "termination" fails every change, as if the process had ended. */
   kind: "diskFull" | "termination";
   /** The value of `operationCount` from which the fault applies; 0 if absent. */

@@ -2,7 +2,7 @@ import { randomUUID } from "node:crypto";
 
 export const TEST_INSTANT = "2027-01-09T15:00:00.000Z";
 export const TEST_VOYAGE_ID = "00000000-0000-4000-8000-000000000001";
-export const TEST_DEVICE_ID = "00000000-0000-4000-8000-00000000000a";
+const TEST_DEVICE_ID = "00000000-0000-4000-8000-00000000000a";
 
 export function buildSyncFields(overrides = {}) {
   return {

@@ -12,7 +12,7 @@ export const PIN_BOX: Rectangle = { x: -22, y: -54, width: 44, height: 54 };
 const PIN_HEAD_BOX = { ...PIN_BOX, height: 42 };
 const EDGE_MARGIN = 4;
 
-export interface GraticuleLabel {
+interface GraticuleLabel {
   text: string;
   position: Partial<Coordinates>;
   box: Rectangle;

@@ -4,7 +4,7 @@ import { buildPath, createCurve } from "./spline";
 import { repeatElement, resolvePaint, transformGroup, type Drawing, type Paint } from "./svg";
 
 /** One feather, in coordinates that run from its base at the origin along the positive x axis. */
-export interface Feather {
+interface Feather {
   /** Position in the row, 0 to 1. */
   fraction: number;
   length: number;

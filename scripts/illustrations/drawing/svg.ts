@@ -8,7 +8,7 @@ export const VIEW_BOX = { width: 1200, height: 900 };
 export type Drawing = string | readonly Drawing[];
 
 /** Evenly spaced `colors` between the two landmarks of `axis`. */
-export interface LinearGradient {
+interface LinearGradient {
   axis: Landmarks;
   colors: readonly string[];
 }

@@ -33,7 +33,7 @@ export interface Head {
   spines?: readonly string[];
 }
 
-export interface Blotches extends Omit<Marking, "outline"> {
+interface Blotches extends Omit<Marking, "outline"> {
   outlines: readonly string[];
 }
 

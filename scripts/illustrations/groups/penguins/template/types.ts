@@ -41,7 +41,7 @@ export interface Face {
   crest?: readonly Tuft[];
 }
 
-export interface Head extends Face {
+interface Head extends Face {
   /** From the throat over the crown to the nape. */
   profile: string;
   /** The lower boundary of the dark plumage, from in front of the face to the side of the neck. */
