@@ -108,7 +108,7 @@ export const scenarios: Scenario[] = [
       await openPreview(app, TEAM_FILE_PATH);
       await app.fillDisk();
       await app.pressControls("Import");
-      await app.scrollToText("The import didn't finish");
+      await app.findText("The import didn't finish").waitFor();
     },
   },
   {
