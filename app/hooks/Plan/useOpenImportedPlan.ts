@@ -9,8 +9,7 @@ import { useTrackingOffer } from "../Tracking/useTrackingOffer";
 
 const SWITCH_CONFIRMATION: Confirmation = {
   title: "Switch voyage?",
-  message:
-    "This plan belongs to another voyage. The one that is open now stays on your phone, under Settings.",
+  message: "This plan belongs to another voyage. You can switch back at any time in Settings.",
   confirmLabel: "Switch voyage",
   cancelLabel: "Not now",
 };

@@ -17,7 +17,7 @@ const STYLES = `
   h1 { font-size: 28px; }
   h2 { font-size: 16px; }
   table { width: 100%; margin: 12px 0 16px; border-collapse: collapse; border-top: 2px solid ${colors.primary}; }
-  td { padding: 4px 0; border-bottom: 1px solid ${colors.border}; vertical-align: baseline; }
+  td { padding: 3px 0; border-bottom: 1px solid ${colors.border}; vertical-align: baseline; }
   td strong { margin-right: 8px; font-size: 14px; }
   .time { width: 64px; font-size: 15px; font-weight: 700; color: ${colors.primaryText}; }
   .cancelled strong { text-decoration: line-through; }
