@@ -36,7 +36,6 @@ export const BOOK_STYLES = `
   .photos { justify-content: center; margin-top: 12px; }
   .photos figure { flex: 0 1 auto; }
   .photos img { width: auto; max-width: 100%; height: 255px; object-fit: cover; border-radius: 10px; }
-  .photos.single img { height: 360px; }
   .photos figcaption { width: 0; min-width: 100%; }
   figcaption { margin-top: 4px; }
 

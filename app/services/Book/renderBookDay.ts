@@ -87,12 +87,12 @@ function renderPhotoRows({ voyage }: BookContent, photos: BookContent["photos"])
   return splitIntoChunks(figures, PHOTOS_PER_ROW).map(
     (row) =>
       html`<div class="unbroken">
-        <div class="photos columns ${photos.length === 1 && "single"}">${row}</div>
+        <div class="photos columns">${row}</div>
       </div>`,
   );
 }
 
-/** The heading, the diary and the first photos stay on one page. */
+/** The heading, the text and the first photos stay on one page. */
 export function renderBookDay(book: BookContent, day: JourneyDay): Html {
   const photos = book.photos.filter(({ date }) => date === day.date);
   const omittedCount = listDayPhotos(day).length - photos.length;
@@ -102,11 +102,11 @@ export function renderBookDay(book: BookContent, day: JourneyDay): Html {
     renderDayHeader(book, day),
     renderOtherSightings(day),
     day.diaryText.trim() && html`<p class="diary">${renderLines(day.diaryText)}</p>`,
+    renderSightingNotes(book, day, photos),
     firstPhotoRow,
   ];
   return html`<section class="day">
     <div class="unbroken">${opening}</div>
-    ${otherPhotoRows} ${renderSightingNotes(book, day, photos)}
-    ${omittedCount > 0 && html`<p class="day-note secondary italic">${omissionNote}</p>`}
+    ${otherPhotoRows} ${omittedCount > 0 && html`<p class="day-note secondary italic">${omissionNote}</p>`}
   </section>`;
 }
