@@ -11,6 +11,7 @@ import { useSheetRegistration } from "../../contexts/SheetContext";
 import { useBackButton } from "../../hooks/Common/useBackButton";
 import { useBottomPadding } from "../../hooks/Common/useBottomPadding";
 import { DISCARD_CONFIRMATION } from "../../hooks/Common/useDiscardGuard";
+import { useLayoutSize } from "../../hooks/Common/useLayoutSize";
 import { useThemedStyles } from "../../hooks/Common/useThemedStyles";
 import { AppText } from "./AppText";
 import { IconButton } from "./IconButton";
@@ -27,6 +28,8 @@ interface SheetModalProps {
 }
 
 const FULL_HEIGHT_SNAP_POINTS = ["100%"];
+/** When the keyboard shrinks its container, BottomSheet ignores a new position of 0 and stays behind the keyboard. */
+const MIN_SHEET_POSITION = 2;
 
 /**
  * A bottom sheet that is open while it is mounted. Unmount it before navigating. Its children render in a
@@ -38,6 +41,8 @@ export function SheetModal({ title, isFullHeight, hasUnsavedInput, children, onC
   const bottomPadding = useBottomPadding();
   const { confirmAction } = useOverlays();
   const registerSheet = useSheetRegistration();
+  const { size, onLayout } = useLayoutSize();
+  const topInset = insets.top + SPACING.gap;
 
   async function requestClose() {
     if (!hasUnsavedInput || (await confirmAction(DISCARD_CONFIRMATION))) onClose();
@@ -60,11 +65,18 @@ export function SheetModal({ title, isFullHeight, hasUnsavedInput, children, onC
 
   return (
     <Portal>
-      <View role="dialog" aria-modal onAccessibilityEscape={requestClose} style={styles.backdrop}>
+      <View
+        role="dialog"
+        aria-modal
+        onAccessibilityEscape={requestClose}
+        onLayout={onLayout}
+        style={styles.backdrop}
+      >
         <Pressable accessible={false} onPress={requestClose} style={styles.fill} />
         <BottomSheet
           accessible={false}
-          topInset={insets.top + SPACING.gap}
+          topInset={topInset}
+          maxDynamicContentSize={size ? size.height - topInset - MIN_SHEET_POSITION : undefined}
           snapPoints={isFullHeight ? FULL_HEIGHT_SNAP_POINTS : undefined}
           enableDynamicSizing={!isFullHeight}
           enableContentPanningGesture={false}
