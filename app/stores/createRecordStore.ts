@@ -24,6 +24,7 @@ export function createRecordStore<SyncedRecord extends SyncFields>(
   const { services, jsonStorage, writeQueue, getEditContext } = context;
   const store = createStore<{ records: readonly SyncedRecord[] }>(() => ({ records: [] }));
   const entriesById = new Map<string, StoredEntry>();
+  const liveRecordsById = new Map<string, SyncedRecord>();
   const entriesByPath = new Map<string, StoredEntry[]>();
 
   function getEntryPath(entry: StoredEntry): string {
@@ -31,9 +32,13 @@ export function createRecordStore<SyncedRecord extends SyncFields>(
     return `${location.dailyDirectory}/${entry.createdAt.slice(0, 10)}.json`;
   }
 
-  function cacheFile(path: string, entries: StoredEntry[]): void {
+  function cacheFile(path: string, entries: StoredEntry[], changedEntries = entries): void {
     entriesByPath.set(path, entries);
-    for (const entry of entries) entriesById.set(entry.id, entry);
+    for (const entry of changedEntries) {
+      entriesById.set(entry.id, entry);
+      if (isLiveRecord(entry)) liveRecordsById.set(entry.id, entry);
+      else liveRecordsById.delete(entry.id);
+    }
   }
 
   function getEntries(): StoredEntry[] {
@@ -41,12 +46,11 @@ export function createRecordStore<SyncedRecord extends SyncFields>(
   }
 
   function getRecord(id: string): SyncedRecord | undefined {
-    const entry = entriesById.get(id);
-    return entry && isLiveRecord(entry) ? entry : undefined;
+    return liveRecordsById.get(id);
   }
 
   function publishRecords(): void {
-    store.setState({ records: getEntries().filter(isLiveRecord) });
+    store.setState({ records: [...liveRecordsById.values()] });
   }
 
   async function commitEntries(entries: readonly StoredEntry[]): Promise<void> {
@@ -55,7 +59,7 @@ export function createRecordStore<SyncedRecord extends SyncFields>(
       for (const [path, changedEntries] of groupByKey(entries, getEntryPath)) {
         const fileEntries = [...indexById([...(entriesByPath.get(path) ?? []), ...changedEntries]).values()];
         await jsonStorage.writeFile(path, fileEntries);
-        cacheFile(path, fileEntries);
+        cacheFile(path, fileEntries, changedEntries);
       }
     } finally {
       publishRecords();

@@ -2,25 +2,24 @@ import { createStore } from "zustand/vanilla";
 
 import { createTrackBuilder } from "../domain/Track/createTrackBuilder";
 import { shouldStoreFix } from "../domain/Track/shouldStoreFix";
-import { parseStoredArray } from "../services/Storage/parseStoredArray";
 import { getVoyagePath } from "../services/Storage/storagePaths";
+import { parseTrackTable, toTrackTable } from "../services/Storage/trackTable";
 import type { PositionFix, TrackPoint } from "../types/position";
 import type { UtcOffset } from "../types/time";
 import { compareStrings, groupByKey, indexById } from "../utils/collections";
 import type { StoreContext } from "./storeContext";
 
-function parsePoints(data: unknown): TrackPoint[] {
-  return parseStoredArray<TrackPoint>(data, { lat: "number", lon: "number", recordedAt: "string" });
-}
+/** Each new point rewrites its file, and each file adds to start-up time. */
+const HOURS_PER_FILE = 8;
 
 function comparePoints(first: TrackPoint, second: TrackPoint): number {
   return compareStrings(first.recordedAt, second.recordedAt) || compareStrings(first.id, second.id);
 }
 
 function insertPoint(sortedPoints: readonly TrackPoint[], point: TrackPoint): TrackPoint[] {
-  const points = sortedPoints.slice();
-  points.splice(points.findLastIndex((candidate) => comparePoints(candidate, point) < 0) + 1, 0, point);
-  return points;
+  const lastPoint = sortedPoints.at(-1);
+  const points = sortedPoints.concat([point]);
+  return lastPoint && comparePoints(lastPoint, point) > 0 ? points.sort(comparePoints) : points;
 }
 
 /** The track of one voyage. `points` is sorted by `recordedAt`; a point is immutable and keeps its identity. */
@@ -32,8 +31,9 @@ export function createTrackStore(context: StoreContext, voyageId: string) {
   const buildTrack = createTrackBuilder();
   let lastCapturedPoint: TrackPoint | null = null;
 
-  function getDayPath({ recordedAt }: PositionFix): string {
-    return `${directory}/${recordedAt.slice(0, 10)}.json`;
+  function getFilePath({ recordedAt }: PositionFix): string {
+    const periodIndex = Math.floor(Number(recordedAt.slice(11, 13)) / HOURS_PER_FILE);
+    return `${directory}/${recordedAt.slice(0, 10)}-${periodIndex}.json`;
   }
 
   function publishPoints(): void {
@@ -41,8 +41,8 @@ export function createTrackStore(context: StoreContext, voyageId: string) {
     store.setState({ points: paths.flatMap((path) => pointsByPath.get(path) ?? []) });
   }
 
-  async function writeDay(path: string, points: TrackPoint[]): Promise<void> {
-    await jsonStorage.writeFile(path, points);
+  async function writePoints(path: string, points: TrackPoint[]): Promise<void> {
+    await jsonStorage.writeFile(path, toTrackTable(points));
     pointsByPath.set(path, points);
   }
 
@@ -53,6 +53,7 @@ export function createTrackStore(context: StoreContext, voyageId: string) {
     getTrack: (utcOffsets: readonly UtcOffset[]) => buildTrack(store.getState().points, utcOffsets),
 
     async loadPoints(): Promise<void> {
+      const parsePoints = (data: unknown) => parseTrackTable(data, voyageId);
       for (const path of await jsonStorage.listFiles(directory)) {
         pointsByPath.set(path, (await jsonStorage.readFile(path, parsePoints)) ?? []);
       }
@@ -67,9 +68,9 @@ export function createTrackStore(context: StoreContext, voyageId: string) {
       return writeQueue.enqueue(async () => {
         if (!shouldStoreFix(fix, lastCapturedPoint)) return false;
         const { deviceId } = getEditContext();
-        const path = getDayPath(fix);
-        const dayPoints = pointsByPath.get(path) ?? [];
-        const isRepeat = dayPoints.some(
+        const path = getFilePath(fix);
+        const filePoints = pointsByPath.get(path) ?? [];
+        const isRepeat = filePoints.some(
           (point) => point.recordedAt === fix.recordedAt && point.lat === fix.lat && point.lon === fix.lon,
         );
         if (isRepeat) return false;
@@ -80,7 +81,7 @@ export function createTrackStore(context: StoreContext, voyageId: string) {
           sourceDeviceId: deviceId,
           ...fix,
         };
-        await writeDay(path, insertPoint(dayPoints, point));
+        await writePoints(path, insertPoint(filePoints, point));
         lastCapturedPoint = point;
         store.setState(({ points }) => ({ points: insertPoint(points, point) }));
         return true;
@@ -91,11 +92,11 @@ export function createTrackStore(context: StoreContext, voyageId: string) {
     mergePoints(points: readonly TrackPoint[]): Promise<void> {
       return writeQueue.enqueue(async () => {
         try {
-          for (const [path, incomingPoints] of groupByKey(points, getDayPath)) {
-            const dayPoints = pointsByPath.get(path) ?? [];
-            const mergedPoints = [...indexById([...incomingPoints, ...dayPoints]).values()];
-            if (mergedPoints.length > dayPoints.length)
-              await writeDay(path, mergedPoints.sort(comparePoints));
+          for (const [path, incomingPoints] of groupByKey(points, getFilePath)) {
+            const filePoints = pointsByPath.get(path) ?? [];
+            const mergedPoints = [...indexById([...incomingPoints, ...filePoints]).values()];
+            if (mergedPoints.length > filePoints.length)
+              await writePoints(path, mergedPoints.sort(comparePoints));
           }
         } finally {
           publishPoints();
