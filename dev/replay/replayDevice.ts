@@ -6,7 +6,9 @@ export type ReplayDevice = Awaited<ReturnType<typeof startDevice>>;
 
 /** Starts the app's stores on the files in `directory`. */
 export async function startDevice(directory: string) {
-  const services = createFakeServices(createNodeFileStorage(directory));
+  const fileStorage = createNodeFileStorage(directory);
+  // Bypasses fault injection, whose extra file operations would count in the benchmark.
+  const services = { ...createFakeServices(fileStorage), fileStorage };
   const stores = createStores(services);
   await stores.loadStores();
   return { services, stores };
