@@ -2,7 +2,6 @@ import { NavigationContainer, type InitialState } from "@react-navigation/native
 import { createNativeStackNavigator } from "@react-navigation/native-stack";
 import { useState } from "react";
 import { useReducedMotion } from "react-native-reanimated";
-
 import { SheetHost } from "../components/App/SheetHost";
 import { useStores } from "../contexts/AppContext";
 import { useTheme } from "../contexts/ThemeContext";
@@ -18,8 +17,8 @@ import { GuideDashboardScreen } from "../screens/GuideDashboardScreen";
 import { GuideUnlockScreen } from "../screens/GuideUnlockScreen";
 import { HomeScreen } from "../screens/HomeScreen";
 import { IdentifyScreen } from "../screens/IdentifyScreen";
-import { JourneyScreen } from "../screens/JourneyScreen";
 import { JourneyExportScreen } from "../screens/JourneyExportScreen";
+import { JourneyScreen } from "../screens/JourneyScreen";
 import { LandingSiteDetailScreen } from "../screens/LandingSiteDetailScreen";
 import { LandingSiteFormScreen } from "../screens/LandingSiteFormScreen";
 import { LandingSitesScreen } from "../screens/LandingSitesScreen";
@@ -39,13 +38,14 @@ import { TripReportScreen } from "../screens/TripReportScreen";
 import { VoyageSetupScreen } from "../screens/VoyageSetupScreen";
 import { WildlifeCodeScreen } from "../screens/WildlifeCodeScreen";
 import type { Stores } from "../stores/createStores";
+import { getActiveRecords } from "../stores/selectors";
 import type { RootStackParamList } from "../types/navigation";
 
 const Stack = createNativeStackNavigator<RootStackParamList>();
 
 /** Reopens the Sighting Form if the app ended while it held a draft. */
 function buildInitialState(stores: Stores): InitialState | undefined {
-  const draft = stores.voyages.getState().activeRecords.sightingDraft.getState().value;
+  const draft = getActiveRecords(stores).sightingDraft.getState().value;
   if (!draft) return undefined;
   return { routes: [{ name: "Home" }, { name: "SightingForm", params: { sightingId: draft.sightingId } }] };
 }

@@ -8,7 +8,7 @@ import { NoVoyageCard } from "../components/Guide/NoVoyageCard";
 import { TodayCard } from "../components/Guide/TodayCard";
 import { isChecklistOpen } from "../domain/Checklist/landingChecklists";
 import { findNextItem } from "../domain/Schedule/scheduleTiming";
-import { formatDate, formatVoyageProgress } from "../domain/Time/formatTime";
+import { formatShortDate, formatVoyageProgress } from "../domain/Time/formatTime";
 import { useLandingChecklists } from "../hooks/Checklist/useLandingChecklists";
 import { useActiveVoyage } from "../hooks/Voyage/useActiveVoyage";
 import { useShipTime } from "../hooks/Voyage/useShipTime";
@@ -26,7 +26,7 @@ export function GuideDashboardScreen({ navigation }: ScreenProps<"GuideDashboard
   return (
     <Screen
       title="Guide"
-      subtitle={joinParts(formatDate(today, "EEE d MMM"), voyage && formatVoyageProgress(voyage, today))}
+      subtitle={joinParts(formatShortDate(today), voyage && formatVoyageProgress(voyage, today))}
     >
       {openChecklists.map((checklist) => (
         <AshoreAlert key={checklist.run.id} checklist={checklist} />

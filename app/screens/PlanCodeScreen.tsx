@@ -1,5 +1,4 @@
 import { useMemo } from "react";
-
 import { Button } from "../components/Common/Button";
 import { Card } from "../components/Common/Card";
 import { EmptyState } from "../components/Common/EmptyState";
@@ -9,7 +8,7 @@ import { CyclingQrCode } from "../components/Plan/CyclingQrCode";
 import { useServices, useStores } from "../contexts/AppContext";
 import { encodePlan } from "../domain/Plan/planFrames";
 import { selectDayPlan } from "../domain/Plan/selectDayPlan";
-import { formatDayHeading } from "../domain/Time/formatTime";
+import { formatDayHeading, SHORT_DATE_PATTERN } from "../domain/Time/formatTime";
 import { useCancellableTask } from "../hooks/Common/useCancellableTask";
 import { sharePdf } from "../services/Files/shareExport";
 import { renderPlanHtml } from "../services/Plan/renderPlanHtml";
@@ -39,7 +38,7 @@ export function PlanCodeScreen({ navigation, route }: ScreenProps<"PlanCode">) {
   return (
     <Screen
       title="Share Plan"
-      subtitle={formatDayHeading(voyage, date, "EEE d MMM")}
+      subtitle={formatDayHeading(voyage, date, SHORT_DATE_PATTERN)}
       footer={
         codes && <Button label="Print or share PDF" icon="print" onPress={() => printing.runAction(codes)} />
       }

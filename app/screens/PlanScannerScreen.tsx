@@ -4,7 +4,7 @@ import { ScannerSection } from "../components/Plan/ScannerSection";
 import { ScanRefusal } from "../components/Plan/ScanRefusal";
 import { Viewfinder } from "../components/Plan/Viewfinder";
 import { ImportPreviewModal } from "../components/Sync/ImportPreviewModal";
-import { formatDate } from "../domain/Time/formatTime";
+import { formatShortDate } from "../domain/Time/formatTime";
 import { useOpenImportedPlan } from "../hooks/Plan/useOpenImportedPlan";
 import { usePlanScanner } from "../hooks/Plan/usePlanScanner";
 
@@ -20,7 +20,7 @@ export function PlanScannerScreen() {
         <>
           <Viewfinder preview={<Icon name="checkmark-circle" size={72} color="onFill" />} />
           <ImportPreviewModal
-            title={`Plan for ${formatDate(result.date, "EEE d MMM")}`}
+            title={`Plan for ${formatShortDate(result.date)}`}
             pendingImport={result.pendingImport}
             onImported={(voyageId) => openImportedPlan(voyageId, result.date)}
             onClose={restartScan}

@@ -1,5 +1,4 @@
 import { StyleSheet } from "react-native";
-
 import { AppText } from "../components/Common/AppText";
 import { Banner } from "../components/Common/Banner";
 import { Button } from "../components/Common/Button";
@@ -22,7 +21,7 @@ import { useSightingActions } from "../hooks/Sightings/useSightingActions";
 import { useSightings } from "../hooks/Sightings/useSightings";
 import { useActiveVoyage } from "../hooks/Voyage/useActiveVoyage";
 import type { ScreenProps } from "../types/navigation";
-import { formatNumber, pluralize } from "../utils/formatText";
+import { buildCountStatistic, formatNumber } from "../utils/formatText";
 
 export function SightingDetailScreen({ navigation, route }: ScreenProps<"SightingDetail">) {
   const voyage = useActiveVoyage();
@@ -70,7 +69,7 @@ export function SightingDetailScreen({ navigation, route }: ScreenProps<"Sightin
           statistics={[
             { value: formatNumber(sighting.count), label: "Count" },
             { value: toShipTime(voyage.utcOffsets, sighting.observedAt), label: "Ship time" },
-            { value: String(sighting.photos.length), label: pluralize(sighting.photos.length, "Photo") },
+            buildCountStatistic(sighting.photos.length, "Photo"),
           ]}
         />
       </Card>

@@ -2,11 +2,12 @@ import { selectExportRecords } from "../domain/Sync/selectExportRecords";
 import { SYNC_FORMAT_VERSION, type SyncKind, type SyncPayload } from "../types/sync";
 import type { Instant } from "../types/time";
 import type { Stores } from "./createStores";
+import { getActiveRecords, getActiveVoyage } from "./selectors";
 
 /** Returns what a file of `kind` holds of the active voyage. */
 export function buildExportPayload(stores: Stores, kind: SyncKind, exportedAt: Instant): SyncPayload {
-  const { activeVoyage: voyage, activeRecords } = stores.voyages.getState();
-  if (!voyage) throw new Error("An export requires an activeVoyage");
+  const voyage = getActiveVoyage(stores);
+  const activeRecords = getActiveRecords(stores);
   const storedRecords = {
     sightings: activeRecords.sightings.getEntries(),
     track: [...activeRecords.track.getState().points],

@@ -1,20 +1,19 @@
-import { BUNDLED_SITES } from "../content/bundledSites";
 import { selectChecklistTemplate } from "../content/checklistTemplates";
 import { getRunStatus, type ChecklistRunStatus } from "../domain/Checklist/getRunStatus";
 import { suggestItemTitle } from "../domain/Schedule/scheduleText";
-import { applySiteEdits } from "../domain/Sites/applySiteEdits";
 import { toShipDate, toShipTime } from "../domain/Time/shipTime";
 import type { ChecklistTemplate } from "../types/checklist";
 import type { LandingSite } from "../types/landingSite";
 import type { ScheduleItem } from "../types/schedule";
-import { getActiveRecords, type ActionContext } from "./actionContext";
+import type { ActionContext } from "./actionContext";
 import type { Stores } from "./createStores";
 import { saveScheduleItem } from "./scheduleActions";
+import { getActiveRecords, getActiveVoyage, getLandingSites } from "./selectors";
 
 const OPEN_RUN_FIELDS = { state: "open", completedAt: undefined } as const;
 
 export function readRunStatus(context: ActionContext, runId: string): ChecklistRunStatus {
-  const { checklistRuns, checklistEntries, headcounts } = getActiveRecords(context);
+  const { checklistRuns, checklistEntries, headcounts } = getActiveRecords(context.stores);
   const run = checklistRuns.getRecord(runId);
   if (!run) throw new Error(`No checklist run has id ${runId}`);
   return getRunStatus(run, checklistEntries.getState().records, headcounts.getState().records);
@@ -25,7 +24,7 @@ export function readRunStatus(context: ActionContext, runId: string): ChecklistR
  * as open, so that the edit cannot complete it implicitly.
  */
 export function beginRunEdit(context: ActionContext, runId: string): Promise<void> {
-  return getActiveRecords(context).checklistRuns.saveRecords(() => {
+  return getActiveRecords(context.stores).checklistRuns.saveRecords(() => {
     const { run, isCompleted } = readRunStatus(context, runId);
     if (isCompleted) throw new Error(`Checklist run ${runId} is completed and read-only`);
     return run.state === "completed" ? [{ ...run, ...OPEN_RUN_FIELDS }] : [];
@@ -37,8 +36,8 @@ export function startChecklistRun(
   stores: Stores,
   landing: Pick<ScheduleItem, "id" | "landingSiteId">,
 ): Promise<void> {
-  const { voyageId, checklistRuns } = stores.voyages.getState().activeRecords;
-  const sites = applySiteEdits(BUNDLED_SITES, stores.siteEdits.getState().records);
+  const { voyageId, checklistRuns } = getActiveRecords(stores);
+  const sites = getLandingSites(stores);
   const { id: templateId, items } = selectChecklistTemplate(
     sites.find(({ id }) => id === landing.landingSiteId),
   );
@@ -49,15 +48,16 @@ export function startChecklistRun(
 }
 
 /** Adds a landing at `site` to the schedule at the current time, starts its run and returns the run's id. */
-export async function startUnplannedLanding(context: ActionContext, site: LandingSite): Promise<string> {
-  const { services, stores } = context;
-  const { activeVoyage, activeRecords } = stores.voyages.getState();
-  if (!activeVoyage) throw new Error("activeVoyage is null");
+export async function startUnplannedLanding(
+  { services, stores }: ActionContext,
+  site: LandingSite,
+): Promise<string> {
+  const { utcOffsets } = getActiveVoyage(stores);
   const id = services.cryptoProvider.createUuid();
   const now = services.clock.getInstant();
-  await saveScheduleItem(activeRecords, id, {
-    date: toShipDate(activeVoyage.utcOffsets, now),
-    time: toShipTime(activeVoyage.utcOffsets, now),
+  await saveScheduleItem(getActiveRecords(stores), id, {
+    date: toShipDate(utcOffsets, now),
+    time: toShipTime(utcOffsets, now),
     title: suggestItemTitle("landing", site.name),
     type: "landing",
     landingSiteId: site.id,
@@ -74,7 +74,7 @@ export async function changeRunTemplate(
   template: ChecklistTemplate,
 ): Promise<void> {
   await beginRunEdit(context, runId);
-  await getActiveRecords(context).checklistRuns.saveRecords(() => {
+  await getActiveRecords(context.stores).checklistRuns.saveRecords(() => {
     const { run, tickedCount, skippedCount } = readRunStatus(context, runId);
     if (tickedCount + skippedCount > 0) throw new Error(`Checklist run ${runId} has ticked or skipped items`);
     return [{ ...run, templateId: template.id, items: template.items }];
@@ -82,7 +82,7 @@ export async function changeRunTemplate(
 }
 
 export function completeChecklistRun(context: ActionContext, runId: string): Promise<void> {
-  return getActiveRecords(context).checklistRuns.saveRecords(() => {
+  return getActiveRecords(context.stores).checklistRuns.saveRecords(() => {
     const { run, canComplete, isCompleted, openRequiredCount } = readRunStatus(context, runId);
     if (!canComplete) throw new Error(`Checklist run ${runId} has openRequiredCount ${openRequiredCount}`);
     return isCompleted
@@ -92,12 +92,12 @@ export function completeChecklistRun(context: ActionContext, runId: string): Pro
 }
 
 export function reopenChecklistRun(context: ActionContext, runId: string): Promise<void> {
-  return getActiveRecords(context).checklistRuns.updateRecord(runId, OPEN_RUN_FIELDS);
+  return getActiveRecords(context.stores).checklistRuns.updateRecord(runId, OPEN_RUN_FIELDS);
 }
 
 /** Clears the entries and headcounts first: a new run of the same landing has the same id and would inherit them. */
 export async function deleteChecklistRun(context: ActionContext, runId: string): Promise<void> {
-  const { checklistRuns, checklistEntries, headcounts } = getActiveRecords(context);
+  const { checklistRuns, checklistEntries, headcounts } = getActiveRecords(context.stores);
   await beginRunEdit(context, runId);
   await checklistEntries.saveRecords((entries) =>
     entries

@@ -1,7 +1,8 @@
 import { skipFormSchema } from "../domain/Checklist/skipForm";
 import type { ChecklistEntry } from "../types/checklist";
-import { getActiveRecords, getGuideName, type ActionContext } from "./actionContext";
+import type { ActionContext } from "./actionContext";
 import { beginRunEdit } from "./checklistActions";
+import { getActiveRecords, getGuideName } from "./selectors";
 
 type ChecklistItemKey = Pick<ChecklistEntry, "runId" | "itemId">;
 
@@ -11,8 +12,8 @@ async function saveEntry(
   fields: Pick<ChecklistEntry, "checked" | "checkedAt" | "skipReason">,
 ): Promise<void> {
   await beginRunEdit(context, runId);
-  await getActiveRecords(context).checklistEntries.saveRecords(() => [
-    { id: `${runId}:${itemId}`, runId, itemId, guideName: getGuideName(context), ...fields },
+  await getActiveRecords(context.stores).checklistEntries.saveRecords(() => [
+    { id: `${runId}:${itemId}`, runId, itemId, guideName: getGuideName(context.stores), ...fields },
   ]);
 }
 

@@ -1,5 +1,4 @@
 import { createStore } from "zustand/vanilla";
-
 import { MAX_DIARY_LENGTH } from "../types/diary";
 import type { CalendarDate } from "../types/time";
 import type { VoyageRecords } from "./createVoyageRecords";
@@ -19,12 +18,14 @@ export function createDiaryDraftStore({ voyageId, diary }: VoyageRecords) {
   let autosaveTimer: ReturnType<typeof setTimeout> | undefined;
 
   async function saveDraft(date: CalendarDate, text: string): Promise<void> {
-    const [result] = await Promise.allSettled([
-      diary.saveRecords(() => [{ id: date, voyageId, date, text }]),
-    ]);
+    let status: DiaryDraft["status"] = "saved";
+    try {
+      await diary.saveRecords(() => [{ id: date, voyageId, date, text }]);
+    } catch {
+      status = "failed";
+    }
     const isCurrent = store.getState()[date]?.text === text;
-    if (isCurrent)
-      store.setState({ [date]: { text, status: result.status === "fulfilled" ? "saved" : "failed" } });
+    if (isCurrent) store.setState({ [date]: { text, status } });
   }
 
   /** Never rejects: a failure becomes the draft's status. */

@@ -1,5 +1,4 @@
 import { createStore } from "zustand/vanilla";
-
 import { isAcceptableFix } from "../domain/Track/shouldStoreFix";
 import { createPositionSubscription } from "../services/Tracking/positionSubscription";
 import type { DeviceServices, Unsubscribe } from "../types/deviceServices";
@@ -61,8 +60,12 @@ export function createPositionStore(services: DeviceServices, settings: Settings
       isBackgroundActive = false;
       store.setState({ isBackgroundUnavailable: false });
     } else if (canStart && !isBackgroundActive) {
-      const [start] = await Promise.allSettled([positionSource.startBackgroundUpdates()]);
-      isBackgroundActive = start.status === "fulfilled";
+      try {
+        await positionSource.startBackgroundUpdates();
+        isBackgroundActive = true;
+      } catch {
+        isBackgroundActive = false;
+      }
       store.setState({ isBackgroundUnavailable: !isBackgroundActive });
     }
   }

@@ -1,11 +1,10 @@
 import { createStore } from "zustand/vanilla";
-
 import { SECOND_MS } from "../constants/units";
 import { getFreshPosition } from "../domain/Sightings/sightingPosition";
 import type { RecordContent } from "../types/record";
 import type { Sighting } from "../types/sighting";
-import { getActiveRecords, type ActionContext } from "./actionContext";
-import { getSightingAuthor } from "./sightingDraftActions";
+import type { ActionContext } from "./actionContext";
+import { getActiveRecords, getSightingAuthor } from "./selectors";
 
 export type QuickSighting = RecordContent<Sighting> & { id: string };
 
@@ -21,9 +20,8 @@ const UNDO_TIMEOUT_MS = 5 * SECOND_MS;
 export type QuickLogStore = ReturnType<typeof createQuickLogStore>;
 
 /** The state of one visit to Quick Log. */
-export function createQuickLogStore(context: ActionContext) {
-  const { services, stores } = context;
-  const { voyageId, sightings } = getActiveRecords(context);
+export function createQuickLogStore({ services, stores }: ActionContext) {
+  const { voyageId, sightings } = getActiveRecords(stores);
   const store = createStore<QuickLogState>(() => ({ undoableSightings: [], unsavedSightings: [] }));
 
   function appendSighting(listName: keyof QuickLogState, sighting: QuickSighting): void {

@@ -1,6 +1,7 @@
 import type { HeadcountEntry, PersonCounts } from "../types/checklist";
-import { getActiveRecords, getGuideName, type ActionContext } from "./actionContext";
+import type { ActionContext } from "./actionContext";
 import { beginRunEdit } from "./checklistActions";
+import { getActiveRecords, getGuideName } from "./selectors";
 
 type HeadcountEntryFields = PersonCounts & Pick<HeadcountEntry, "id" | "runId" | "direction" | "recordedAt">;
 
@@ -10,8 +11,8 @@ export async function saveHeadcountEntry(
   fields: HeadcountEntryFields,
 ): Promise<void> {
   await beginRunEdit(context, fields.runId);
-  await getActiveRecords(context).headcounts.saveRecords(() => [
-    { ...fields, guideName: getGuideName(context) },
+  await getActiveRecords(context.stores).headcounts.saveRecords(() => [
+    { ...fields, guideName: getGuideName(context.stores) },
   ]);
 }
 
@@ -20,5 +21,5 @@ export async function deleteHeadcountEntry(
   { id, runId }: Pick<HeadcountEntry, "id" | "runId">,
 ): Promise<void> {
   await beginRunEdit(context, runId);
-  await getActiveRecords(context).headcounts.deleteRecord(id, { role: "guide" });
+  await getActiveRecords(context.stores).headcounts.deleteRecord(id, { role: "guide" });
 }

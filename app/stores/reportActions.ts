@@ -1,20 +1,19 @@
-import { BUNDLED_SITES } from "../content/bundledSites";
 import { nameSighting } from "../content/nameSighting";
 import { buildTripReport } from "../domain/Report/buildTripReport";
 import { serializeRecordVersions, type ReportRecords } from "../domain/Report/reportRecords";
-import { applySiteEdits } from "../domain/Sites/applySiteEdits";
 import type { DeviceServices, Unsubscribe } from "../types/deviceServices";
 import type { TripReport } from "../types/report";
 import { REPORT_FORMAT_VERSION, type ReportModel } from "../types/reportModel";
-import { toHex } from "../utils/toHex";
+import { computeSha256Hex } from "../utils/computeSha256Hex";
 import type { Stores } from "./createStores";
+import { getActiveRecords, getActiveVoyage, getLandingSites } from "./selectors";
 
 function readReportRecords(stores: Stores): ReportRecords {
-  const { activeVoyage: voyage, activeRecords } = stores.voyages.getState();
-  if (!voyage) throw new Error("A trip report requires an activeVoyage");
+  const voyage = getActiveVoyage(stores);
+  const activeRecords = getActiveRecords(stores);
   return {
     voyage,
-    sites: applySiteEdits(BUNDLED_SITES, stores.siteEdits.getState().records),
+    sites: getLandingSites(stores),
     sightings: activeRecords.sightings.getState().records,
     schedule: activeRecords.schedule.getState().records,
     checklistRuns: activeRecords.checklistRuns.getState().records,
@@ -37,13 +36,12 @@ export async function computeRecordsDigest(
   { cryptoProvider }: DeviceServices,
   stores: Stores,
 ): Promise<string> {
-  const versions = serializeRecordVersions(readReportRecords(stores));
-  return toHex(await cryptoProvider.computeSha256(new TextEncoder().encode(versions)));
+  return computeSha256Hex(cryptoProvider, serializeRecordVersions(readReportRecords(stores)));
 }
 
 /** Builds the active voyage's report and stores it in place of the earlier one. */
 export async function generateTripReport(services: DeviceServices, stores: Stores): Promise<ReportModel> {
-  const { voyageId, track, report: reportStore } = stores.voyages.getState().activeRecords;
+  const { voyageId, track, report: reportStore } = getActiveRecords(stores);
   const records = readReportRecords(stores);
   const recordsDigest = await computeRecordsDigest(services, stores);
   const generatedAt = services.clock.getInstant();

@@ -1,23 +1,15 @@
 import { toSightingFields } from "../domain/Sightings/sightingForm";
 import { removePhotos } from "../services/Photos/photoFiles";
 import type { FileStorage } from "../types/deviceServices";
-import type { Sighting, SightingDraft } from "../types/sighting";
+import type { SightingDraft } from "../types/sighting";
 import { ignoreError } from "../utils/ignoreError";
 import type { Stores } from "./createStores";
 import type { VoyageRecords } from "./createVoyageRecords";
-
-/** The authorship fields of a sighting that is logged now on this device. */
-export function getSightingAuthor({
-  guide,
-  settings,
-}: Stores): Pick<Sighting, "loggedBy" | "guideName" | "origin"> {
-  if (!guide.getState().isUnlocked) return { loggedBy: "traveller", origin: "local" };
-  return { loggedBy: "guide", guideName: settings.getState().guideName || undefined, origin: "local" };
-}
+import { getActiveRecords, getSightingAuthor } from "./selectors";
 
 /** Stores `draft` as a sighting, then clears the draft. An edit keeps the sighting's author. */
 export async function commitSightingDraft(stores: Stores, draft: SightingDraft): Promise<void> {
-  const { voyageId, sightings, sightingDraft } = stores.voyages.getState().activeRecords;
+  const { voyageId, sightings, sightingDraft } = getActiveRecords(stores);
   const baseFields = sightings.getRecord(draft.sightingId) ?? { voyageId, ...getSightingAuthor(stores) };
   await sightings.saveSighting(draft.sightingId, { ...baseFields, ...toSightingFields(draft) });
   // A draft that remains reopens as an edit of the saved sighting.

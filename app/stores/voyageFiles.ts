@@ -1,4 +1,5 @@
 import { createSyncFields } from "../domain/Records/syncFields";
+import { getPhoneOffset } from "../domain/Time/shipTime";
 import {
   getVoyageDirectory,
   getVoyagePath,
@@ -19,7 +20,7 @@ function buildRecoveredVoyage({ services, getEditContext }: StoreContext, voyage
     ...createSyncFields(voyageId, { now: EPOCH, deviceId }),
     name: "Recovered voyage",
     startDate: now.slice(0, 10),
-    utcOffsets: [{ effectiveAt: now, offsetMinutes: services.clock.getUtcOffsetMinutes() }],
+    utcOffsets: [getPhoneOffset(services.clock)],
     linkedVoyageIds: [],
   };
 }

@@ -1,5 +1,5 @@
 import { z } from "zod";
-
+import { latitudeSchema, longitudeSchema } from "./position";
 import { syncFieldsSchema } from "./record";
 
 export const MAX_SITE_NAME_LENGTH = 80;
@@ -27,8 +27,8 @@ export const landingSiteSchema = z.object({
   name: z.string().min(1).max(MAX_SITE_NAME_LENGTH),
   alternateNames: z.array(z.string().max(120)).max(10),
   region: z.enum(SITE_REGIONS),
-  lat: z.number().min(-90).max(90),
-  lon: z.number().min(-180).max(180),
+  lat: latitudeSchema,
+  lon: longitudeSchema,
   notes: z.string().max(MAX_SITE_TEXT_LENGTH),
   /** One hazard per line. */
   hazards: z.string().max(MAX_SITE_TEXT_LENGTH).optional(),

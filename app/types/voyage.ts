@@ -1,5 +1,4 @@
 import { z } from "zod";
-
 import { syncFieldsSchema } from "./record";
 import { calendarDateSchema, utcOffsetSchema } from "./time";
 
@@ -25,3 +24,5 @@ export const voyageSchema = syncFieldsSchema.extend({
   adoptedVersion: voyageVersionSchema.optional(),
 });
 export type Voyage = z.infer<typeof voyageSchema>;
+
+export type VoyageDates = Pick<Voyage, "startDate" | "endDate">;

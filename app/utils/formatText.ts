@@ -1,3 +1,5 @@
+import type { Statistic } from "../types/statistic";
+
 const NUMBER_FORMAT = new Intl.NumberFormat("en-GB");
 const ONE_DECIMAL_FORMAT = new Intl.NumberFormat("en-GB", {
   minimumFractionDigits: 1,
@@ -39,4 +41,9 @@ export function formatByteCount(byteCount: number): string {
   if (kilobytes < 1000) return `${kilobytes} KB`;
   const megabytes = kilobytes / 1000;
   return `${megabytes < 10 ? formatOneDecimal(megabytes) : formatNumber(Math.round(megabytes))} MB`;
+}
+
+/** 3 over "Landings". */
+export function buildCountStatistic(count: number, singular: string): Statistic {
+  return { value: formatNumber(count), label: pluralize(count, singular) };
 }

@@ -1,10 +1,10 @@
 import { mkdtempSync, rmSync } from "node:fs";
 import { tmpdir } from "node:os";
 import path from "node:path";
-
 import { METERS_PER_NAUTICAL_MILE } from "../../app/constants/units";
 import { buildJourney } from "../../app/domain/Journey/buildJourney";
 import { toShipDate } from "../../app/domain/Time/shipTime";
+import { getActiveRecords, getActiveVoyage } from "../../app/stores/selectors";
 import type { PositionFix } from "../../app/types/position";
 import { compareStrings } from "../../app/utils/collections";
 import { readCsvRows } from "../../scripts/csv/readCsvRows";
@@ -45,7 +45,7 @@ async function recordVoyage(
       throw new Error(`Writing the track to ${directory} failed.`);
   }
 
-  const { sightings } = stores.voyages.getState().activeRecords;
+  const { sightings } = getActiveRecords(stores);
   for (const row of sightingRows) {
     clock.setInstant(row.observedAt);
     await sightings.saveSighting(cryptoProvider.createUuid(), toSightingContent(row, voyage.id));
@@ -57,8 +57,8 @@ function toNauticalMiles(distanceM: number): number {
 }
 
 function readFigures({ stores }: ReplayDevice) {
-  const { activeVoyage: voyage, activeRecords } = stores.voyages.getState();
-  if (!voyage) throw new Error("The voyage did not reload.");
+  const voyage = getActiveVoyage(stores);
+  const activeRecords = getActiveRecords(stores);
   const pointCount = activeRecords.track.getState().points.length;
   const sightings = activeRecords.sightings.getState().records;
   const track = activeRecords.track.getTrack(voyage.utcOffsets);

@@ -1,12 +1,12 @@
 import { writeFileSync } from "node:fs";
 import path from "node:path";
-
 import { nameSighting } from "../../app/content/nameSighting";
 import { UNOBSERVED_TASK } from "../../app/services/Files/taskControl";
 import { OPEN_FORMATS, shareOpenExport, type OpenFormat } from "../../app/services/OpenData/shareOpenExport";
 import { renderReportHtml } from "../../app/services/Report/renderReportHtml";
 import { shareReportZip } from "../../app/services/Report/shareReport";
 import { generateTripReport } from "../../app/stores/reportActions";
+import { getActiveRecords, getActiveVoyage } from "../../app/stores/selectors";
 import type { ReplayDevice } from "./replayDevice";
 
 const OPEN_FORMAT_NAMES: Record<OpenFormat, string> = {
@@ -17,8 +17,8 @@ const OPEN_FORMAT_NAMES: Record<OpenFormat, string> = {
 
 /** Writes the trip report and the open exports of the active voyage. */
 export async function writeReportFiles({ services, stores }: ReplayDevice, outputDirectory: string) {
-  const { activeVoyage: voyage, activeRecords } = stores.voyages.getState();
-  if (!voyage) throw new Error("The output files require an activeVoyage");
+  const voyage = getActiveVoyage(stores);
+  const activeRecords = getActiveRecords(stores);
 
   function saveSharedFile(baseName: string): void {
     for (const { name, bytes } of services.fileSharer.sharedFiles.splice(0)) {

@@ -1,10 +1,10 @@
 import { StyleSheet, View } from "react-native";
-
 import { SPACING } from "../../constants/layout";
+import type { Statistic } from "../../types/statistic";
 import { AppText } from "./AppText";
 
 interface StatisticStripProps {
-  statistics: readonly { value: string; label: string }[];
+  statistics: readonly Statistic[];
 }
 
 /** A row of large numbers over captions, which wraps when they do not fit. Place it in a Card. */

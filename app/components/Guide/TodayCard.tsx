@@ -2,7 +2,7 @@ import type { LandingChecklist } from "../../domain/Checklist/landingChecklists"
 import { useTodaySightings } from "../../hooks/QuickLog/useTodaySightings";
 import type { ScheduleItem } from "../../types/schedule";
 import { sumValues } from "../../utils/collections";
-import { formatNumber, pluralize } from "../../utils/formatText";
+import { buildCountStatistic, formatNumber } from "../../utils/formatText";
 import { PlanLandingButton } from "../Checklist/PlanLandingButton";
 import { AppText } from "../Common/AppText";
 import { Card } from "../Common/Card";
@@ -24,7 +24,7 @@ export function TodayCard({ nextLanding, openChecklists }: TodayCardProps) {
       <StatisticStrip
         statistics={[
           { value: formatNumber(ashoreCount), label: "Ashore" },
-          { value: formatNumber(openItemCount), label: pluralize(openItemCount, "Open check") },
+          buildCountStatistic(openItemCount, "Open check"),
           { value: formatNumber(sightingCount), label: "Logged today" },
         ]}
       />

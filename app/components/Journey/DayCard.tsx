@@ -1,13 +1,12 @@
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
-
 import { SPACING } from "../../constants/layout";
 import { formatDistanceValue, UNIT_SYSTEMS } from "../../domain/Geo/formatGeo";
 import type { JourneyDay } from "../../domain/Journey/buildJourney";
 import { useAppNavigation } from "../../hooks/Common/useAppNavigation";
 import { useSetting } from "../../hooks/Common/useSetting";
 import type { Sighting } from "../../types/sighting";
-import { formatNumber, pluralize } from "../../utils/formatText";
+import { buildCountStatistic } from "../../utils/formatText";
 import { AppText } from "../Common/AppText";
 import { Card } from "../Common/Card";
 import { Chip } from "../Common/Chip";
@@ -30,8 +29,8 @@ export function DayCard({ day, children, onListSightings }: DayCardProps) {
   const { distanceM, trackDay, landings, sightings } = day;
   const statistics = [
     { value: formatDistanceValue(distanceM, units), label: UNIT_SYSTEMS[units].distanceSymbol },
-    { value: formatNumber(landings.length), label: pluralize(landings.length, "Landing") },
-    { value: formatNumber(sightings.length), label: pluralize(sightings.length, "Sighting") },
+    buildCountStatistic(landings.length, "Landing"),
+    buildCountStatistic(sightings.length, "Sighting"),
   ];
 
   return (

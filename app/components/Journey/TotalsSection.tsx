@@ -1,7 +1,6 @@
-import { formatDistanceValue, formatLatitude, UNIT_SYSTEMS } from "../../domain/Geo/formatGeo";
 import type { Journey } from "../../domain/Journey/buildJourney";
+import { buildJourneyStatistics } from "../../domain/Journey/buildJourneyStatistics";
 import { useSetting } from "../../hooks/Common/useSetting";
-import { formatNumber, pluralize } from "../../utils/formatText";
 import { GradientTile } from "../Common/GradientTile";
 import { TileGrid } from "../Common/TileGrid";
 
@@ -9,40 +8,28 @@ interface TotalsSectionProps {
   journey: Journey;
 }
 
+const TILES = [
+  { name: "distance", gradient: "blue", icon: "boat" },
+  { name: "species", gradient: "raspberry", icon: "paw" },
+  { name: "landings", gradient: "teal", icon: "footsteps" },
+  { name: "latitude", gradient: "indigo", icon: "compass" },
+] as const;
+
 export function TotalsSection({ journey }: TotalsSectionProps) {
-  const units = useSetting("units");
-  const { distanceM, tally, landingCount, southernmostLat } = journey;
+  const statistics = buildJourneyStatistics(journey, useSetting("units"));
 
   return (
     <TileGrid>
-      <GradientTile
-        layout="statistic"
-        gradient="blue"
-        icon="boat"
-        title={formatDistanceValue(distanceM, units)}
-        subtitle={`${UNIT_SYSTEMS[units].distanceSymbol} sailed`}
-      />
-      <GradientTile
-        layout="statistic"
-        gradient="raspberry"
-        icon="paw"
-        title={formatNumber(tally.species.length)}
-        subtitle="Species"
-      />
-      <GradientTile
-        layout="statistic"
-        gradient="teal"
-        icon="footsteps"
-        title={formatNumber(landingCount)}
-        subtitle={pluralize(landingCount, "Landing")}
-      />
-      <GradientTile
-        layout="statistic"
-        gradient="indigo"
-        icon="compass"
-        title={southernmostLat === null ? "–" : formatLatitude(southernmostLat, 0)}
-        subtitle="Furthest south"
-      />
+      {TILES.map(({ name, gradient, icon }) => (
+        <GradientTile
+          key={name}
+          layout="statistic"
+          gradient={gradient}
+          icon={icon}
+          title={statistics[name].value}
+          subtitle={statistics[name].label}
+        />
+      ))}
     </TileGrid>
   );
 }

@@ -1,12 +1,12 @@
 import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { useStore } from "zustand";
-
 import { SPACING } from "../../constants/layout";
 import { useTheme } from "../../contexts/ThemeContext";
+import { countAnimals } from "../../domain/Sightings/selectSightings";
 import { useQuickLogSpecies } from "../../hooks/QuickLog/useQuickLogSpecies";
 import type { QuickLogStore } from "../../stores/createQuickLogStore";
 import type { Sighting } from "../../types/sighting";
-import { groupByKey, sumValues } from "../../utils/collections";
+import { groupByKey } from "../../utils/collections";
 import { QuickLogTile } from "./QuickLogTile";
 
 interface QuickLogGridProps {
@@ -34,7 +34,7 @@ export function QuickLogGrid({ quickLog, todaySightings, onOpenCount }: QuickLog
         <QuickLogTile
           key={species.id}
           species={species}
-          todayCount={sumValues(sightingsBySpeciesId.get(species.id) ?? [], ({ count }) => count)}
+          todayCount={countAnimals(sightingsBySpeciesId.get(species.id))}
           isLatest={undoableSightings.at(-1)?.speciesId === species.id}
           hasUnsavedSighting={unsavedSightings.some(({ speciesId }) => speciesId === species.id)}
           width={tileWidth}

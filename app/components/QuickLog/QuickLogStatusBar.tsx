@@ -1,14 +1,12 @@
 import { useEffect } from "react";
 import { AccessibilityInfo, StyleSheet, View } from "react-native";
 import { useStore } from "zustand";
-
 import { TOUCH_TARGETS } from "../../constants/layout";
 import { getSightingName } from "../../content/speciesCatalog";
-import { getSpeciesIds } from "../../domain/Sightings/selectSightings";
+import { countAnimals, getSpeciesIds } from "../../domain/Sightings/selectSightings";
 import { useAsyncAction } from "../../hooks/Common/useAsyncAction";
 import type { QuickLogStore, QuickSighting } from "../../stores/createQuickLogStore";
 import type { Sighting } from "../../types/sighting";
-import { sumValues } from "../../utils/collections";
 import { formatCount, formatNumber } from "../../utils/formatText";
 import { Button } from "../Common/Button";
 import { StatisticStrip } from "../Common/StatisticStrip";
@@ -67,7 +65,7 @@ export function QuickLogStatusBar({ quickLog, todaySightings }: QuickLogStatusBa
           statistics={[
             { value: formatNumber(todaySightings.length), label: "Logged today" },
             { value: formatNumber(getSpeciesIds(todaySightings).size), label: "Species" },
-            { value: formatNumber(sumValues(todaySightings, ({ count }) => count)), label: "Total count" },
+            { value: formatNumber(countAnimals(todaySightings)), label: "Total count" },
           ]}
         />
       )}

@@ -1,10 +1,9 @@
 import { StyleSheet, View } from "react-native";
-
 import { SPACING } from "../../constants/layout";
 import { getSightingName } from "../../content/speciesCatalog";
 import type { DuplicateGroup } from "../../domain/Duplicates/findDuplicateGroups";
-import { formatReportDate } from "../../domain/Report/describeReport";
 import { isOwnSighting } from "../../domain/Sightings/selectSightings";
+import { formatShortDate } from "../../domain/Time/formatTime";
 import { toShipDate, toShipTime } from "../../domain/Time/shipTime";
 import { useAppNavigation } from "../../hooks/Common/useAppNavigation";
 import { useAsyncAction } from "../../hooks/Common/useAsyncAction";
@@ -70,7 +69,7 @@ export function DuplicateGroupCard({ group }: DuplicateGroupCardProps) {
     <ListCard>
       <ReportRow
         picture={<SpeciesThumbnail speciesId={countedSighting.speciesId} size={68} />}
-        overline={formatReportDate(toShipDate(utcOffsets, countedSighting.observedAt))}
+        overline={formatShortDate(toShipDate(utcOffsets, countedSighting.observedAt))}
         title={getSightingName(countedSighting)}
         detail={
           isMarked

@@ -5,11 +5,10 @@ import {
   describeHeadcount,
   formatActivityTimes,
   formatActivityTitle,
-  formatReportDate,
   formatVisitTimes,
-  listCancellations,
-  listSkippedChecks,
 } from "../../domain/Report/describeReport";
+import { listCancellations, listSkippedChecks } from "../../domain/Report/listReportRows";
+import { formatShortDate } from "../../domain/Time/formatTime";
 import type { ReportActivity, ReportChecklist, ReportModel, SpeciesTotal } from "../../types/reportModel";
 import { formatCount, formatNumber, joinParts } from "../../utils/formatText";
 import { SpeciesThumbnail } from "../Species/SpeciesThumbnail";
@@ -32,7 +31,7 @@ function renderChecklistRow({
 }: ReportChecklist) {
   return (
     <ReportRow
-      overline={joinParts(formatReportDate(date), time, isCompleted ? "Completed" : "Open")}
+      overline={joinParts(formatShortDate(date), time, isCompleted ? "Completed" : "Open")}
       title={name}
       detail={joinParts(
         `${tickedCount} ticked`,
@@ -55,7 +54,7 @@ function renderSpeciesRow({ speciesId, commonName, sightingCount, totalCount }: 
 }
 
 function renderActivityRow(activity: ReportActivity, detail: string) {
-  const overline = joinParts(formatReportDate(activity.date), formatActivityTimes(activity));
+  const overline = joinParts(formatShortDate(activity.date), formatActivityTimes(activity));
   return <ReportRow overline={overline} title={formatActivityTitle(activity)} detail={detail} />;
 }
 
@@ -70,7 +69,7 @@ export function ReportSections({ report }: ReportSectionsProps) {
         items={report.landings}
         renderRow={(landing) => (
           <ReportRow
-            overline={joinParts(formatReportDate(landing.date), formatVisitTimes(report, landing))}
+            overline={joinParts(formatShortDate(landing.date), formatVisitTimes(report, landing))}
             title={landing.name}
             detail={landing.headcount ? describeHeadcount(landing.headcount) : "No headcount"}
           />
@@ -95,7 +94,7 @@ export function ReportSections({ report }: ReportSectionsProps) {
         items={listSkippedChecks(report)}
         renderRow={({ checklist, text, skipReason, guideName }) => (
           <ReportRow
-            overline={joinParts(formatReportDate(checklist.date), checklist.name)}
+            overline={joinParts(formatShortDate(checklist.date), checklist.name)}
             title={text}
             detail={joinParts(skipReason, guideName)}
           />

@@ -1,9 +1,9 @@
 import { useMemo } from "react";
 import { StyleSheet, View } from "react-native";
-
 import { SPACING } from "../../constants/layout";
 import { MAP_NOTICE } from "../../constants/messages";
-import { describeRoute, EMPTY_SECTION_TEXT, listVisitedSites } from "../../domain/Report/describeReport";
+import { describeRoute, EMPTY_SECTION_TEXT } from "../../domain/Report/describeReport";
+import { listVisitedSites } from "../../domain/Report/listReportRows";
 import { toTrackDay } from "../../domain/Report/reportRoute";
 import { useSetting } from "../../hooks/Common/useSetting";
 import type { ReportModel } from "../../types/reportModel";

@@ -1,4 +1,4 @@
-import { formatReportDate } from "../../domain/Report/describeReport";
+import { formatShortDate } from "../../domain/Time/formatTime";
 import { useAppNavigation } from "../../hooks/Common/useAppNavigation";
 import type { ReportModel, ReportWarning } from "../../types/reportModel";
 import { joinParts } from "../../utils/formatText";
@@ -35,7 +35,7 @@ export function WarningsCard({ report: { warnings, checklists } }: WarningsCardP
       items={warnings}
       renderRow={(warning) => (
         <ReportRow
-          overline={joinParts(formatReportDate(warning.date), warning.name)}
+          overline={joinParts(formatShortDate(warning.date), warning.name)}
           title={warning.title}
           detail={warning.message}
           onPress={() => openCorrection(warning)}

@@ -1,8 +1,7 @@
 import { useState } from "react";
-
 import { useServices } from "../../contexts/AppContext";
 import { selectDayItems } from "../../domain/Schedule/scheduleOrder";
-import { formatDate } from "../../domain/Time/formatTime";
+import { formatShortDate } from "../../domain/Time/formatTime";
 import { useAsyncAction } from "../../hooks/Common/useAsyncAction";
 import { useVoyageRecords } from "../../hooks/Voyage/useVoyageRecords";
 import { copyScheduleItems } from "../../stores/scheduleActions";
@@ -44,7 +43,7 @@ export function CopyDayModal({ date, copyableItems, onClose }: CopyDayModalProps
 
   return (
     <FormSheet
-      title={`Copy to ${formatDate(date, "EEE d MMM")}`}
+      title={`Copy to ${formatShortDate(date)}`}
       footer={
         selectedItems.length > 0 ? (
           <SaveButton label={`Copy ${formatCount(selectedItems.length, "item")}`} action={copyAction} />
@@ -60,7 +59,7 @@ export function CopyDayModal({ date, copyableItems, onClose }: CopyDayModalProps
           onStep={(step) => setSourceDate(sourceDates[sourceDates.indexOf(sourceDate) + step] ?? sourceDate)}
         >
           <AppText aria-live="polite" variant="section" align="center">
-            {formatDate(sourceDate, "EEE d MMM")}
+            {formatShortDate(sourceDate)}
           </AppText>
         </Stepper>
       </FormField>

@@ -1,6 +1,5 @@
 import type { ReactNode } from "react";
-
-import { formatDayHeading } from "../../domain/Time/formatTime";
+import { formatDayHeading, SHORT_DATE_PATTERN } from "../../domain/Time/formatTime";
 import { useActiveVoyage } from "../../hooks/Voyage/useActiveVoyage";
 import type { CalendarDate } from "../../types/time";
 import { Screen } from "../Common/Screen";
@@ -31,7 +30,7 @@ export function DayScreen({ title, today, date, footer, children, onChangeDate }
   return (
     <Screen
       title={title}
-      subtitle={formatDayHeading(voyage, date, "EEE d MMM")}
+      subtitle={formatDayHeading(voyage, date, SHORT_DATE_PATTERN)}
       isScrolling={false}
       footer={footer}
     >

@@ -1,6 +1,5 @@
 import { useState } from "react";
-
-import { formatDate } from "../../domain/Time/formatTime";
+import { formatShortDate } from "../../domain/Time/formatTime";
 import { useScheduleItemForm } from "../../hooks/Schedule/useScheduleItemForm";
 import type { ScheduleItem } from "../../types/schedule";
 import type { CalendarDate } from "../../types/time";
@@ -36,7 +35,7 @@ export function ScheduleItemModal({ date, item, onClose }: ScheduleItemModalProp
   }
   return (
     <FormSheet
-      title={item ? "Edit item" : `Add to ${formatDate(date, "EEE d MMM")}`}
+      title={item ? "Edit item" : `Add to ${formatShortDate(date)}`}
       hasUnsavedInput={isDirty}
       footer={<SaveButton label="Save item" action={saveAction} />}
       onClose={onClose}

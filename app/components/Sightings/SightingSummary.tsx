@@ -1,10 +1,9 @@
 import { StyleSheet, View } from "react-native";
-
 import { SPACING } from "../../constants/layout";
 import { getSightingName } from "../../content/speciesCatalog";
 import { isOwnSighting } from "../../domain/Sightings/selectSightings";
-import { formatDate } from "../../domain/Time/formatTime";
-import { toShipDate, toShipTime } from "../../domain/Time/shipTime";
+import { formatShipDate } from "../../domain/Time/formatTime";
+import { toShipTime } from "../../domain/Time/shipTime";
 import { useUtcOffsets } from "../../hooks/Voyage/useShipTime";
 import type { Sighting } from "../../types/sighting";
 import { formatCount, formatNumber, joinParts } from "../../utils/formatText";
@@ -29,7 +28,7 @@ export function SightingSummary({ sighting, isStandalone, onPress }: SightingSum
   const marks = joinParts(!sighting.speciesId && "Unknown", !isOwnSighting(sighting) && "Imported");
   const details = joinParts(
     `×\u00a0${formatNumber(sighting.count)}`,
-    isStandalone && formatDate(toShipDate(utcOffsets, sighting.observedAt), "d\u00a0MMM"),
+    isStandalone && formatShipDate(utcOffsets, sighting.observedAt, "d\u00a0MMM"),
     toShipTime(utcOffsets, sighting.observedAt),
     sighting.photos.length > 1 && formatCount(sighting.photos.length, "photo"),
   );

@@ -1,12 +1,11 @@
 import { BottomSheetScrollView } from "@gorhom/bottom-sheet";
 import { useMemo, useState } from "react";
 import { StyleSheet, View } from "react-native";
-
 import { SPACING } from "../../constants/layout";
 import { SAVE_ERROR_MESSAGE } from "../../constants/messages";
 import { useServices } from "../../contexts/AppContext";
-import { formatDate, formatDateRange } from "../../domain/Time/formatTime";
-import { toShipDate, toShipTime } from "../../domain/Time/shipTime";
+import { formatDateRange, formatShipDate } from "../../domain/Time/formatTime";
+import { toShipTime } from "../../domain/Time/shipTime";
 import { useCancellableTask } from "../../hooks/Common/useCancellableTask";
 import type { PendingImport } from "../../stores/prepareImport";
 import type { ImportSource } from "../../types/sync";
@@ -30,7 +29,7 @@ interface ImportPreviewModalProps {
 }
 
 function describeSource({ payload: { voyage, exportedAt }, part }: ImportSource): string {
-  const dateText = formatDate(toShipDate(voyage.utcOffsets, exportedAt), "d MMM");
+  const dateText = formatShipDate(voyage.utcOffsets, exportedAt, "d MMM");
   return joinParts(
     formatDateRange(voyage),
     `Shared ${dateText}, ${toShipTime(voyage.utcOffsets, exportedAt)}`,

@@ -5,7 +5,7 @@ import { compareStrings, indexById } from "../../utils/collections";
 import { countPeople } from "../Headcount/personCounts";
 import { compareScheduleItems } from "../Schedule/scheduleOrder";
 import { addDays } from "../Time/calendar";
-import { formatDate } from "../Time/formatTime";
+import { formatShortDate } from "../Time/formatTime";
 import type { ChecklistRunStatus } from "./getRunStatus";
 
 /** A run with its landing and site. */
@@ -61,5 +61,5 @@ export function formatLandingTime(landing: ScheduleItem | undefined, today: Cale
   if (!landing) return "Removed from the schedule";
   if (landing.date === today) return `Today ${landing.time}`;
   if (landing.date === addDays(today, 1)) return `Tomorrow ${landing.time}`;
-  return `${formatDate(landing.date, "EEE d MMM")} ${landing.time}`;
+  return `${formatShortDate(landing.date)} ${landing.time}`;
 }

@@ -30,6 +30,16 @@ export function sortByDistance<Item extends Coordinates>(items: readonly Item[],
     .sort((first, second) => first.distanceM - second.distanceM);
 }
 
+/** Returns the nearest of `items`, unless it is over `maxDistanceM` from `origin`. */
+export function findNearestItem<Item extends Coordinates>(
+  items: readonly Item[],
+  origin: Coordinates,
+  maxDistanceM: number,
+): Item | undefined {
+  const [nearest] = sortByDistance(items, origin);
+  return nearest && nearest.distanceM <= maxDistanceM ? nearest.item : undefined;
+}
+
 export function hasCoordinates<Item extends Partial<Coordinates>>(item: Item): item is Item & Coordinates {
   return item.lat !== undefined && item.lon !== undefined;
 }

@@ -2,6 +2,7 @@ import { METERS_PER_NAUTICAL_MILE } from "../../constants/units";
 import type { LandingSite } from "../../types/landingSite";
 import type { Coordinates, PositionFix } from "../../types/position";
 import type { Units } from "../../types/settings";
+import type { Statistic } from "../../types/statistic";
 import { formatOneDecimal, joinParts } from "../../utils/formatText";
 import { sortByDistance } from "./distance";
 
@@ -39,6 +40,14 @@ export function formatDistanceValue(distanceM: number, units: Units): string {
 
 export function formatDistance(distanceM: number, units: Units): string {
   return `${formatDistanceValue(distanceM, units)} ${UNIT_SYSTEMS[units].distanceSymbol}`;
+}
+
+/** 812.4 over "nm sailed". */
+export function buildDistanceStatistic(distanceM: number, units: Units): Statistic {
+  return {
+    value: formatDistanceValue(distanceM, units),
+    label: `${UNIT_SYSTEMS[units].distanceSymbol} sailed`,
+  };
 }
 
 export function formatSpeed(speedKn: number, units: Units): string {

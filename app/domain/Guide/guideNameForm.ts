@@ -1,7 +1,7 @@
 import { z } from "zod";
-
 import { MAX_NAME_LENGTH } from "../../types/voyage";
+import { buildTextSchema } from "../../utils/textSchemas";
 
 export const guideNameFormSchema = z.object({
-  guideName: z.string().trim().max(MAX_NAME_LENGTH, `Name must be at most ${MAX_NAME_LENGTH} characters`),
+  guideName: buildTextSchema("Name", MAX_NAME_LENGTH),
 });

@@ -2,7 +2,7 @@ import type { Locality } from "../../types/identification";
 import type { LandingSite } from "../../types/landingSite";
 import type { Coordinates } from "../../types/position";
 import type { Species } from "../../types/species";
-import { sortByDistance } from "../Geo/distance";
+import { findNearestItem } from "../Geo/distance";
 
 const MAX_SITE_DISTANCE_M = 20_000;
 const LIKELY_SPECIES_COUNT = 30;
@@ -10,13 +10,11 @@ const LIKELY_SPECIES_COUNT = 30;
 const RANK_OFFSET = 10;
 const OUT_OF_RANGE_PENALTY = 4;
 
-/** Returns the nearest of `sites`, unless it is over `MAX_SITE_DISTANCE_M` away. */
 export function findNearbySite(
   sites: readonly LandingSite[],
   position: Coordinates,
 ): LandingSite | undefined {
-  const [nearest] = sortByDistance(sites, position);
-  return nearest && nearest.distanceM <= MAX_SITE_DISTANCE_M ? nearest.item : undefined;
+  return findNearestItem(sites, position, MAX_SITE_DISTANCE_M);
 }
 
 export function isBreedingNearby(species: Species, { site }: Locality): boolean {

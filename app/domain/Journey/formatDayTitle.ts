@@ -1,6 +1,6 @@
 import { METERS_PER_NAUTICAL_MILE } from "../../constants/units";
 import type { LandingSite } from "../../types/landingSite";
-import { sortByDistance } from "../Geo/distance";
+import { findNearestItem } from "../Geo/distance";
 import type { JourneyDay } from "./buildJourney";
 
 const MAX_NEARBY_DISTANCE_M = 25 * METERS_PER_NAUTICAL_MILE;
@@ -12,6 +12,6 @@ export function formatDayTitle(
 ): string {
   if (landings.length > 0) return [...new Set(landings.map(({ name }) => name))].join(" · ");
   if (!lastPosition) return "";
-  const [nearest] = sortByDistance(sites, lastPosition);
-  return nearest && nearest.distanceM <= MAX_NEARBY_DISTANCE_M ? `Near ${nearest.item.name}` : "At sea";
+  const nearbySite = findNearestItem(sites, lastPosition, MAX_NEARBY_DISTANCE_M);
+  return nearbySite ? `Near ${nearbySite.name}` : "At sea";
 }

@@ -1,5 +1,5 @@
 import type { CalendarDate } from "../../types/time";
-import type { Voyage } from "../../types/voyage";
+import type { VoyageDates } from "../../types/voyage";
 import { addDays } from "../Time/calendar";
 
 /** A voyage without an end date is taken to have ended once nothing has been recorded for this long. */
@@ -7,7 +7,7 @@ const MAX_IDLE_DAY_COUNT = 30;
 
 /** Returns the voyage's dates so far, and any other date with a record, earliest first. */
 export function listJourneyDates(
-  { startDate, endDate }: Pick<Voyage, "startDate" | "endDate">,
+  { startDate, endDate }: VoyageDates,
   recordedDates: readonly CalendarDate[],
   today: CalendarDate,
 ): CalendarDate[] {

@@ -1,7 +1,8 @@
 import type { LandingSite } from "../../types/landingSite";
 import type { MapSite } from "../../types/map";
 import type { ScheduleItem } from "../../types/schedule";
-import { compareStrings, indexById } from "../../utils/collections";
+import { indexById } from "../../utils/collections";
+import { compareStartTimes } from "../Schedule/scheduleOrder";
 
 export interface Landing extends ScheduleItem {
   site?: LandingSite;
@@ -17,7 +18,7 @@ export function selectLandings(
   const sitesById = indexById(sites);
   return scheduleItems
     .filter(({ type, status }) => type === "landing" && status === "done")
-    .sort((first, second) => compareStrings(first.date + first.time, second.date + second.time))
+    .sort(compareStartTimes)
     .map((item) => {
       const site = item.landingSiteId === undefined ? undefined : sitesById.get(item.landingSiteId);
       return { ...item, site, name: site?.name ?? item.title };

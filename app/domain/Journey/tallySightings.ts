@@ -1,5 +1,6 @@
 import type { Sighting } from "../../types/sighting";
-import { compareStrings, groupByKey, sumValues } from "../../utils/collections";
+import { compareStrings } from "../../utils/collections";
+import { countAnimals, groupSightingsBySpecies } from "../Sightings/selectSightings";
 
 export interface Tally {
   /** Largest count first. */
@@ -7,16 +8,12 @@ export interface Tally {
   unknownAnimalCount: number;
 }
 
-function sumCounts(sightings: readonly Sighting[] = []): number {
-  return sumValues(sightings, ({ count }) => count);
-}
-
 export function tallySightings(sightings: readonly Sighting[]): Tally {
-  const sightingsBySpeciesId = groupByKey(sightings, ({ speciesId }) => speciesId);
+  const sightingsBySpeciesId = groupSightingsBySpecies(sightings);
   const species = [...sightingsBySpeciesId]
     .flatMap(([speciesId, group]) =>
-      speciesId === undefined ? [] : [{ speciesId, count: sumCounts(group) }],
+      speciesId === undefined ? [] : [{ speciesId, count: countAnimals(group) }],
     )
     .sort((first, second) => second.count - first.count || compareStrings(first.speciesId, second.speciesId));
-  return { species, unknownAnimalCount: sumCounts(sightingsBySpeciesId.get(undefined)) };
+  return { species, unknownAnimalCount: countAnimals(sightingsBySpeciesId.get(undefined)) };
 }

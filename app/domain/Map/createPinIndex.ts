@@ -1,10 +1,9 @@
 import Supercluster from "supercluster";
-
 import type { Camera, Size, Viewport } from "../../types/map";
 import type { Coordinates } from "../../types/position";
 import type { Sighting } from "../../types/sighting";
-import { compareStrings } from "../../utils/collections";
 import { hasCoordinates } from "../Geo/distance";
+import { compareLatestFirst } from "../Sightings/selectSightings";
 import { getZoomRange } from "./camera";
 import { getPixelsPerDegree, getViewportBounds } from "./projection";
 
@@ -27,13 +26,9 @@ function toMercatorZoom(camera: Omit<Camera, "lon">): number {
   return Math.log2((360 * getPixelsPerDegree(camera).x) / MERCATOR_TILE_SIZE);
 }
 
-function compareNewestFirst(first: Sighting, second: Sighting): number {
-  return compareStrings(second.observedAt, first.observedAt);
-}
-
 function selectCover(first: Sighting, second: Sighting): Sighting {
   const order =
-    Math.sign(second.photos.length) - Math.sign(first.photos.length) || compareNewestFirst(first, second);
+    Math.sign(second.photos.length) - Math.sign(first.photos.length) || compareLatestFirst(first, second);
   return order <= 0 ? first : second;
 }
 
@@ -73,7 +68,7 @@ export function createPinIndex(sightings: readonly Sighting[]) {
       return index
         .getLeaves(clusterId, Infinity)
         .map(({ properties }) => properties.sighting)
-        .sort(compareNewestFirst);
+        .sort(compareLatestFirst);
     },
 
     /** Returns a zoom at which `pin` divides, or null if its sightings are on one spot at the closest zoom. */

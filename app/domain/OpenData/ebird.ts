@@ -1,8 +1,8 @@
 import type { NamedSighting } from "../../types/sighting";
 import type { Voyage } from "../../types/voyage";
 import { formatCsvRow } from "../../utils/formatCsv";
-import { formatDate } from "../Time/formatTime";
-import { toShipDate, toShipTime } from "../Time/shipTime";
+import { formatShipDate } from "../Time/formatTime";
+import { toShipTime } from "../Time/shipTime";
 import { selectOpenRecords } from "./selectOpenRecords";
 
 /** eBird's reported limit for one import. */
@@ -34,7 +34,7 @@ function formatRecord(voyage: Voyage, record: EbirdRecord): string {
     locationName: formatLocationName(record),
     latitude: record.lat,
     longitude: record.lon,
-    date: formatDate(toShipDate(voyage.utcOffsets, record.observedAt), "MM/dd/yyyy"),
+    date: formatShipDate(voyage.utcOffsets, record.observedAt, "MM/dd/yyyy"),
     startTime: toShipTime(voyage.utcOffsets, record.observedAt),
     state: undefined,
     country: undefined,

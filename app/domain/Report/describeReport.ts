@@ -1,24 +1,19 @@
 import type { PersonCounts } from "../../types/checklist";
-import type { MapSite } from "../../types/map";
 import type { ReportActivity, ReportHeadcount, ReportModel, ReportVisit } from "../../types/reportModel";
 import type { Units } from "../../types/settings";
-import type { CalendarDate } from "../../types/time";
-import { indexById, sumValues } from "../../utils/collections";
-import { formatCount, formatNumber, joinParts, pluralize } from "../../utils/formatText";
-import { formatDistance, formatDistanceValue, UNIT_SYSTEMS } from "../Geo/formatGeo";
-import { formatDate } from "../Time/formatTime";
-import { toShipDate, toShipTime } from "../Time/shipTime";
+import type { Statistic } from "../../types/statistic";
+import { sumValues } from "../../utils/collections";
+import { buildCountStatistic, formatCount, formatNumber, joinParts } from "../../utils/formatText";
+import { buildDistanceStatistic, formatDistance } from "../Geo/formatGeo";
+import { formatShipDate } from "../Time/formatTime";
+import { toShipTime } from "../Time/shipTime";
 
-// The wording and the selections that the report's screen and its PDF share.
+// The wording that the report's screen and its PDF share.
 
 export const EMPTY_SECTION_TEXT = "None recorded";
 
-export function formatReportDate(date: CalendarDate): string {
-  return formatDate(date, "EEE d MMM");
-}
-
 export function formatGenerationTime({ voyage: { utcOffsets }, generatedAt }: ReportModel): string {
-  const date = formatDate(toShipDate(utcOffsets, generatedAt), "d MMM yyyy");
+  const date = formatShipDate(utcOffsets, generatedAt, "d MMM yyyy");
   return `Generated ${date}, ${toShipTime(utcOffsets, generatedAt)}`;
 }
 
@@ -39,7 +34,7 @@ export function formatActivityTitle({ title, name }: ReportActivity): string {
 }
 
 /** "96 passengers, 6 staff and 2 crew". */
-function formatPersonCounts({ passengerCount, staffCount, crewCount }: PersonCounts): string {
+function describePersonCounts({ passengerCount, staffCount, crewCount }: PersonCounts): string {
   const passengers = formatCount(passengerCount, "passenger");
   return crewCount > 0
     ? `${passengers}, ${staffCount} staff and ${crewCount} crew`
@@ -47,26 +42,23 @@ function formatPersonCounts({ passengerCount, staffCount, crewCount }: PersonCou
 }
 
 export function describeHeadcount({ landed, returned, isBalanced }: ReportHeadcount): string {
-  if (isBalanced) return `${formatPersonCounts(landed)}, all\u00a0back`;
-  return `Out: ${formatPersonCounts(landed)}\nBack: ${formatPersonCounts(returned)}`;
+  if (isBalanced) return `${describePersonCounts(landed)}, all\u00a0back`;
+  return `Out: ${describePersonCounts(landed)}\nBack: ${describePersonCounts(returned)}`;
 }
 
-export function listKeyFigures(report: ReportModel, units: Units): { value: string; label: string }[] {
+export function listKeyFigures(report: ReportModel, units: Units): Statistic[] {
   const { totals, landings, checklists } = report;
   const completedCount = checklists.filter(({ isCompleted }) => isCompleted).length;
   return [
-    {
-      value: formatDistanceValue(totals.distanceM, units),
-      label: `${UNIT_SYSTEMS[units].distanceSymbol} sailed`,
-    },
-    { value: formatNumber(landings.length), label: pluralize(landings.length, "Landing") },
+    buildDistanceStatistic(totals.distanceM, units),
+    buildCountStatistic(landings.length, "Landing"),
     {
       value: checklists.length > 0 ? `${completedCount} of ${checklists.length}` : "0",
       label: "Checklists done",
     },
     { value: formatNumber(totals.speciesCount), label: "Species" },
-    { value: formatNumber(totals.sightingCount), label: pluralize(totals.sightingCount, "Sighting") },
-    { value: formatNumber(totals.animalCount), label: pluralize(totals.animalCount, "Animal") },
+    buildCountStatistic(totals.sightingCount, "Sighting"),
+    buildCountStatistic(totals.animalCount, "Animal"),
   ];
 }
 
@@ -91,23 +83,4 @@ export function describeChecks({ checklists }: ReportModel): string {
 export function describeDuplicates({ totals: { excludedDuplicateCount } }: ReportModel): string {
   if (excludedDuplicateCount === 0) return "";
   return `The totals exclude ${formatCount(excludedDuplicateCount, "duplicate sighting")}.`;
-}
-
-export function listCancellations({ schedule }: ReportModel) {
-  return schedule
-    .filter(({ status }) => status === "cancelled")
-    .map((activity) => ({ ...activity, reason: activity.cancellationReason || "No reason given" }));
-}
-
-export function listChecks({ checklists }: ReportModel) {
-  return checklists.flatMap((checklist) => checklist.checks.map((check) => ({ ...check, checklist })));
-}
-
-export function listSkippedChecks(report: ReportModel) {
-  return listChecks(report).filter(({ state }) => state === "skipped");
-}
-
-export function listVisitedSites(landings: readonly Pick<ReportActivity, "site">[]): MapSite[] {
-  const sites = landings.flatMap(({ site }) => (site ? { ...site, isVisited: true } : []));
-  return [...indexById(sites).values()];
 }

@@ -2,7 +2,7 @@ import type { ReportModel } from "../../types/reportModel";
 import { indexById } from "../../utils/collections";
 import { formatCsv } from "../../utils/formatCsv";
 import { toShipDate, toShipTime } from "../Time/shipTime";
-import { listChecks } from "./describeReport";
+import { listChecks } from "./listReportRows";
 
 function formatRunState({ isCompleted }: { isCompleted: boolean }): string {
   return isCompleted ? "completed" : "open";

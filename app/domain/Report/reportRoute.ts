@@ -1,10 +1,10 @@
 import type { RouteDay } from "../../types/reportModel";
 import type { Track, TrackDay } from "../../types/track";
-import type { Voyage } from "../../types/voyage";
+import type { VoyageDates } from "../../types/voyage";
 import { sumValues } from "../../utils/collections";
 import { calculateDistanceM, normalizeLongitude } from "../Geo/distance";
 import { getSimplifiedVertices, getTrackLines } from "../Map/trackGeometry";
-import { hasVoyageEnded } from "../Time/calendar";
+import { isVoyageDate } from "../Time/calendar";
 
 /** About 110 m, which is less than a pixel on the report's closest map. */
 const TOLERANCE_DEG = 0.001;
@@ -14,8 +14,8 @@ function roundDegrees(degrees: number): number {
 }
 
 /** The report leaves the ship, so it omits the days outside the voyage, which can show a home address. */
-export function limitTrackToVoyage(track: Track, voyage: Pick<Voyage, "startDate" | "endDate">): Track {
-  const days = track.days.filter(({ date }) => date >= voyage.startDate && !hasVoyageEnded(voyage, date));
+export function limitTrackToVoyage(track: Track, voyage: VoyageDates): Track {
+  const days = track.days.filter(({ date }) => isVoyageDate(voyage, date));
   return { days, distanceM: sumValues(days, ({ distanceM }) => distanceM) };
 }
 

@@ -1,6 +1,6 @@
 import type { CalendarDate } from "../../types/time";
 import type { Voyage } from "../../types/voyage";
-import { addDays, hasVoyageEnded } from "../Time/calendar";
+import { addDays, isVoyageDate } from "../Time/calendar";
 
 /** Bounds the list for a voyage that has no end date or a mistyped one. */
 const MAX_DAYS_BEFORE = 90;
@@ -20,6 +20,6 @@ export function listScheduleDates(
   const anchorDate = clampToVoyage(voyage, today);
   const voyageDates = Array.from({ length: MAX_DAYS_BEFORE + 1 + MAX_DAYS_AFTER }, (_, index) =>
     addDays(anchorDate, index - MAX_DAYS_BEFORE),
-  ).filter((date) => date >= voyage.startDate && !hasVoyageEnded(voyage, date));
+  ).filter((date) => isVoyageDate(voyage, date));
   return [...new Set([...voyageDates, ...extraDates])].sort();
 }

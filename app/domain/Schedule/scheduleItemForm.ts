@@ -1,5 +1,4 @@
 import { z } from "zod";
-
 import {
   MAX_SCHEDULE_NOTES_LENGTH,
   MAX_TITLE_LENGTH,
@@ -8,27 +7,19 @@ import {
   type ScheduleItemFields,
 } from "../../types/schedule";
 import { timeOfDaySchema, type CalendarDate } from "../../types/time";
-
-const TITLE_ERROR = `Title must be 1–${MAX_TITLE_LENGTH} characters`;
-
-function buildNoteSchema(fieldName: string) {
-  return z
-    .string()
-    .trim()
-    .max(MAX_SCHEDULE_NOTES_LENGTH, `${fieldName} must be at most ${MAX_SCHEDULE_NOTES_LENGTH} characters`);
-}
+import { buildRequiredTextSchema, buildTextSchema } from "../../utils/textSchemas";
 
 /** An optional field is "" while it is empty. */
 export const scheduleItemFormSchema = z
   .object({
     type: z.enum(SCHEDULE_ITEM_TYPES),
     landingSiteId: z.string(),
-    title: z.string().trim().min(1, TITLE_ERROR).max(MAX_TITLE_LENGTH, TITLE_ERROR),
+    title: buildRequiredTextSchema("Title", MAX_TITLE_LENGTH),
     time: timeOfDaySchema,
     endTime: timeOfDaySchema.or(z.literal("")),
-    notes: buildNoteSchema("Notes"),
+    notes: buildTextSchema("Notes", MAX_SCHEDULE_NOTES_LENGTH),
     status: z.enum(SCHEDULE_ITEM_STATUSES),
-    cancellationReason: buildNoteSchema("Reason"),
+    cancellationReason: buildTextSchema("Reason", MAX_SCHEDULE_NOTES_LENGTH),
   })
   .refine(({ time, endTime }) => endTime !== time, {
     path: ["endTime"],

@@ -17,6 +17,10 @@ export function compareScheduleItems(first: ScheduleItem, second: ScheduleItem):
   );
 }
 
+export function compareStartTimes(first: ScheduleItem, second: ScheduleItem): number {
+  return compareStrings(first.date, second.date) || compareStrings(first.time, second.time);
+}
+
 export function selectDayItems(items: readonly ScheduleItem[], date: CalendarDate): ScheduleItem[] {
   return items.filter((item) => item.date === date).sort(compareScheduleItems);
 }

@@ -1,11 +1,10 @@
 import { MINUTE_MS } from "../../constants/units";
 import type { ScheduleItem } from "../../types/schedule";
 import type { Instant, UtcOffset } from "../../types/time";
-import { compareStrings } from "../../utils/collections";
 import { addDays } from "../Time/calendar";
 import { getElapsedMs } from "../Time/instant";
 import { toInstant } from "../Time/shipTime";
-import { compareScheduleItems } from "./scheduleOrder";
+import { compareScheduleItems, compareStartTimes } from "./scheduleOrder";
 
 /** An `endTime` before `time` is on the following day, as after a night's camping. */
 export function endsNextDay({ time, endTime }: Pick<ScheduleItem, "time" | "endTime">): boolean {
@@ -36,11 +35,7 @@ export function selectRemainingItems(
     .filter(
       (item) => item.status === "planned" && getElapsedMs(getEndInstant(item, utcOffsets), now) < MINUTE_MS,
     )
-    .sort(
-      (first, second) =>
-        compareStrings(first.date + first.time, second.date + second.time) ||
-        compareScheduleItems(first, second),
-    );
+    .sort((first, second) => compareStartTimes(first, second) || compareScheduleItems(first, second));
 }
 
 /** The first of `selectRemainingItems`. Filter `items` first for the next landing, or the next item today. */

@@ -1,6 +1,7 @@
 import type { Sighting } from "../../types/sighting";
 import type { CalendarDate, UtcOffset } from "../../types/time";
-import { compareStrings, groupByKey } from "../../utils/collections";
+import { compareStrings, groupByKey, sumValues } from "../../utils/collections";
+import { addDays } from "../Time/calendar";
 import { toShipDate } from "../Time/shipTime";
 
 export function isOwnSighting(sighting: Sighting): boolean {
@@ -16,13 +17,36 @@ export function compareByObservationTime(first: Sighting, second: Sighting): num
   return compareStrings(first.observedAt, second.observedAt) || compareStrings(first.id, second.id);
 }
 
+export function compareLatestFirst(first: Sighting, second: Sighting): number {
+  return compareStrings(second.observedAt, first.observedAt);
+}
+
 /** Groups by date in ship time. Days, and the sightings of each, are ordered latest first. */
 export function groupSightingsByDay(
   sightings: readonly Sighting[],
   utcOffsets: readonly UtcOffset[],
 ): Map<CalendarDate, Sighting[]> {
-  const latestFirst = [...sightings].sort((first, second) =>
-    compareStrings(second.observedAt, first.observedAt),
-  );
+  const latestFirst = [...sightings].sort(compareLatestFirst);
   return groupByKey(latestFirst, ({ observedAt }) => toShipDate(utcOffsets, observedAt));
+}
+
+export function countAnimals(sightings: readonly Sighting[] = []): number {
+  return sumValues(sightings, ({ count }) => count);
+}
+
+/** Unidentified sightings have the key undefined. */
+export function groupSightingsBySpecies(sightings: readonly Sighting[]): Map<string | undefined, Sighting[]> {
+  return groupByKey(sightings, ({ speciesId }) => speciesId);
+}
+
+/** Runs after every tap, so a string comparison first excludes the sightings that no UTC offset puts on `date`. */
+export function selectSightingsOnDate(
+  sightings: readonly Sighting[],
+  utcOffsets: readonly UtcOffset[],
+  date: CalendarDate,
+): Sighting[] {
+  const previousDate = addDays(date, -1);
+  return sightings.filter(
+    ({ observedAt }) => observedAt >= previousDate && toShipDate(utcOffsets, observedAt) === date,
+  );
 }

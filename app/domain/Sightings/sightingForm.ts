@@ -8,6 +8,7 @@ import {
 } from "../../types/sighting";
 import type { Instant } from "../../types/time";
 import { parseWholeNumber } from "../../utils/parseWholeNumber";
+import { formatLengthError } from "../../utils/textSchemas";
 import { hasCoordinates } from "../Geo/distance";
 import { isWithinFixAge } from "./sightingPosition";
 
@@ -31,7 +32,7 @@ export function buildSightingFormSchema(getLatestInstant: () => Instant) {
     })
     .refine((draft) => !draft.isUnknown || draft.unknownDescription.trim().length <= MAX_DESCRIPTION_LENGTH, {
       path: ["unknownDescription"],
-      error: `Description must be at most ${MAX_DESCRIPTION_LENGTH} characters`,
+      error: formatLengthError("Description", MAX_DESCRIPTION_LENGTH),
     })
     .refine((draft) => parseSightingCount(draft.countText) !== null, {
       path: ["countText"],
@@ -39,7 +40,7 @@ export function buildSightingFormSchema(getLatestInstant: () => Instant) {
     })
     .refine((draft) => draft.note.trim().length <= MAX_NOTE_LENGTH, {
       path: ["note"],
-      error: `Note must be at most ${MAX_NOTE_LENGTH} characters`,
+      error: formatLengthError("Note", MAX_NOTE_LENGTH),
     })
     .refine(
       ({ observedAt }) => observedAt <= getLatestInstant() || isWithinFixAge(observedAt, getLatestInstant()),

@@ -1,5 +1,4 @@
 import { z } from "zod";
-
 import {
   MAX_SITE_NAME_LENGTH,
   MAX_SITE_TEXT_LENGTH,
@@ -8,8 +7,8 @@ import {
   type SiteLimit,
   type SiteRegion,
 } from "../../types/landingSite";
-import { formatNumber } from "../../utils/formatText";
 import { parseWholeNumber } from "../../utils/parseWholeNumber";
+import { buildRequiredTextSchema, buildTextSchema } from "../../utils/textSchemas";
 import {
   COORDINATE_AXES,
   formatCoordinateInput,
@@ -18,7 +17,6 @@ import {
   type CoordinateProblem,
 } from "../Geo/parseCoordinate";
 
-const NAME_ERROR = `Name must be 1–${MAX_SITE_NAME_LENGTH} characters`;
 const MAX_LIMIT = 9999;
 const LIMIT_ERROR = `Limit must be 1–${MAX_LIMIT}, or empty if unknown`;
 
@@ -44,24 +42,19 @@ function buildCoordinateSchema(axis: CoordinateAxis) {
   });
 }
 
-function buildTextSchema(fieldName: string) {
-  const error = `${fieldName} must be at most ${formatNumber(MAX_SITE_TEXT_LENGTH)} characters`;
-  return z.string().trim().max(MAX_SITE_TEXT_LENGTH, error);
-}
-
 const limitSchema = z
   .string()
   .transform((text) => (text.trim() === "" ? undefined : (parseWholeNumber(text) ?? 0)))
   .pipe(z.number().min(1, LIMIT_ERROR).max(MAX_LIMIT, LIMIT_ERROR).optional());
 
 export const siteFormSchema = z.object({
-  name: z.string().trim().min(1, NAME_ERROR).max(MAX_SITE_NAME_LENGTH, NAME_ERROR),
+  name: buildRequiredTextSchema("Name", MAX_SITE_NAME_LENGTH),
   region: z.enum(SITE_REGIONS),
   lat: buildCoordinateSchema("lat"),
   lon: buildCoordinateSchema("lon"),
-  notes: buildTextSchema("Notes"),
-  hazards: buildTextSchema("Hazards"),
-  rules: buildTextSchema("Visit rules"),
+  notes: buildTextSchema("Notes", MAX_SITE_TEXT_LENGTH),
+  hazards: buildTextSchema("Hazards", MAX_SITE_TEXT_LENGTH),
+  rules: buildTextSchema("Visit rules", MAX_SITE_TEXT_LENGTH),
   maxVisitorsAshore: limitSchema,
   maxShipPassengers: limitSchema,
   maxShipsPerDay: limitSchema,

@@ -1,4 +1,5 @@
 import type { MeasurementRange, Species } from "../../types/species";
+import type { Statistic } from "../../types/statistic";
 
 /** A display unit that applies to ranges whose maximum is at least `minValue` base units. */
 interface DisplayUnit {
@@ -33,7 +34,7 @@ function formatRange(name: string, range: MeasurementRange | undefined, units: D
 }
 
 /** Returns the wingspan or length, and the weight, to two significant figures because sizes are approximate. */
-export function formatMeasurements(species: Species): { value: string; label: string }[] {
+export function formatMeasurements(species: Species): Statistic[] {
   const size = species.wingspanCm
     ? formatRange("Wingspan", species.wingspanCm, LENGTH_UNITS)
     : formatRange(species.lengthLabel ?? "Length", species.lengthCm, LENGTH_UNITS);

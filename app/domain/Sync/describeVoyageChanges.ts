@@ -1,13 +1,12 @@
 import type { Voyage } from "../../types/voyage";
-import { formatDateRange, formatUtcOffset } from "../Time/formatTime";
+import { formatDateRange, formatUtcOffsets } from "../Time/formatTime";
 
 function describeVoyage(voyage: Voyage): string[] {
-  const offsetTexts = voyage.utcOffsets.map(({ offsetMinutes }) => formatUtcOffset(offsetMinutes));
   return [
     `Name: ${voyage.name}`,
     `Ship: ${voyage.shipName ?? "none"}`,
     `Dates: ${formatDateRange(voyage)}`,
-    `Ship time: ${offsetTexts.join(", then ")}`,
+    `Ship time: ${formatUtcOffsets(voyage.utcOffsets)}`,
   ];
 }
 

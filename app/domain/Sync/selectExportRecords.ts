@@ -1,11 +1,10 @@
-import type { TrackPoint } from "../../types/position";
 import type { Entry, Role, SyncFields } from "../../types/record";
 import type { Sighting } from "../../types/sighting";
 import type { SyncKind, SyncRecords } from "../../types/sync";
 import type { Voyage } from "../../types/voyage";
 import { isTombstone } from "../Records/syncFields";
 import { isOwnSighting } from "../Sightings/selectSightings";
-import { createShareableSightingFilter, createVoyageDateFilter } from "../Voyage/voyageDates";
+import { createShareableSightingFilter, selectShareablePoints } from "../Voyage/voyageDates";
 import { ALLOWED_RECORD_TYPES, pickRecords } from "./syncRecords";
 
 export function getOwnerRole(entry: Entry<Sighting>): Role {
@@ -49,13 +48,6 @@ export function countOffVoyageSightings(
   return entries.length - omitOffVoyageSightings(kind, entries, voyage).length;
 }
 
-/** A sync file's track is limited to the voyage's dates, so that it reveals no home address. */
-function selectTrack(kind: SyncKind, points: TrackPoint[], voyage: Voyage): TrackPoint[] {
-  if (kind === "journey") return points;
-  const isDuringVoyage = createVoyageDateFilter(voyage);
-  return points.filter(({ recordedAt }) => isDuringVoyage(recordedAt));
-}
-
 /** Returns those of `storedRecords` that a file of `kind` holds. */
 export function selectExportRecords(
   kind: SyncKind,
@@ -66,7 +58,7 @@ export function selectExportRecords(
   const sightings = selectSightings(kind, omitLocalTombstones(storedRecords.sightings), deviceId);
   const sharedRecords = {
     sightings: omitOffVoyageSightings(kind, sightings, voyage),
-    track: selectTrack(kind, storedRecords.track, voyage),
+    track: kind === "journey" ? storedRecords.track : selectShareablePoints(voyage, storedRecords.track),
     schedule: omitLocalTombstones(storedRecords.schedule),
     siteEdits: omitLocalTombstones(storedRecords.siteEdits),
     checklistRuns: omitLocalTombstones(storedRecords.checklistRuns),

@@ -1,6 +1,6 @@
 import { DAY_MS } from "../../constants/units";
 import type { CalendarDate } from "../../types/time";
-import type { Voyage } from "../../types/voyage";
+import type { Voyage, VoyageDates } from "../../types/voyage";
 import { addMilliseconds, getElapsedMs } from "./instant";
 
 export function addDays(date: CalendarDate, dayCount: number): CalendarDate {
@@ -14,4 +14,8 @@ export function getDayNumber({ startDate }: Pick<Voyage, "startDate">, date: Cal
 
 export function hasVoyageEnded({ endDate }: Pick<Voyage, "endDate">, today: CalendarDate): boolean {
   return endDate !== undefined && today > endDate;
+}
+
+export function isVoyageDate(voyage: VoyageDates, date: CalendarDate): boolean {
+  return date >= voyage.startDate && !hasVoyageEnded(voyage, date);
 }

@@ -1,24 +1,32 @@
 import { format } from "date-fns/format";
 import { parseISO } from "date-fns/parseISO";
-
 import { MINUTE_MS, SECOND_MS } from "../../constants/units";
 import type { CalendarDate, Instant, UtcOffset } from "../../types/time";
-import type { Voyage } from "../../types/voyage";
-import { getDayNumber, hasVoyageEnded } from "./calendar";
+import type { VoyageDates } from "../../types/voyage";
+import { getDayNumber, hasVoyageEnded, isVoyageDate } from "./calendar";
 import { toShipDate, toShipTime } from "./shipTime";
 
-type VoyageDates = Pick<Voyage, "startDate" | "endDate">;
+export const SHORT_DATE_PATTERN = "EEE d MMM";
 
 /** Formats `date` with a date-fns `pattern`; by default "9 January 2027". */
 export function formatDate(date: CalendarDate, pattern = "d MMMM yyyy"): string {
   return format(parseISO(date), pattern);
 }
 
+/** "Sat 9 Jan". */
+export function formatShortDate(date: CalendarDate): string {
+  return formatDate(date, SHORT_DATE_PATTERN);
+}
+
+/** `formatDate` for the date of `instant` in ship time. */
+export function formatShipDate(utcOffsets: readonly UtcOffset[], instant: Instant, pattern?: string): string {
+  return formatDate(toShipDate(utcOffsets, instant), pattern);
+}
+
 /** "Day 5 · Saturday 9 January". A date outside the voyage has a year and no day number. */
 export function formatDayHeading(voyage: VoyageDates, date: CalendarDate, pattern = "EEEE d MMMM"): string {
-  const dayNumber = getDayNumber(voyage, date);
-  if (dayNumber < 1 || hasVoyageEnded(voyage, date)) return formatDate(date, `${pattern} yyyy`);
-  return `Day ${dayNumber} · ${formatDate(date, pattern)}`;
+  if (!isVoyageDate(voyage, date)) return formatDate(date, `${pattern} yyyy`);
+  return `Day ${getDayNumber(voyage, date)} · ${formatDate(date, pattern)}`;
 }
 
 /** "5–15 Jan 2027", or "From 5 Jan 2027" without an end date. */
@@ -48,6 +56,11 @@ export function formatUtcOffset(offsetMinutes: number): string {
   const minutes = Math.abs(offsetMinutes) % 60;
   const minutesText = minutes === 0 ? "" : `:${String(minutes).padStart(2, "0")}`;
   return `UTC${offsetMinutes < 0 ? "−" : "+"}${hours}${minutesText}`;
+}
+
+/** "UTC−3, then UTC−2". */
+export function formatUtcOffsets(utcOffsets: readonly UtcOffset[]): string {
+  return utcOffsets.map(({ offsetMinutes }) => formatUtcOffset(offsetMinutes)).join(", then ");
 }
 
 /** "20 s", "18 min", "2 h" or "1 h 18 min". */

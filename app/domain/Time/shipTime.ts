@@ -1,4 +1,5 @@
 import { MINUTE_MS } from "../../constants/units";
+import type { Clock } from "../../types/deviceServices";
 import type { CalendarDate, Instant, TimeOfDay, UtcOffset } from "../../types/time";
 import { addMilliseconds } from "./instant";
 
@@ -35,4 +36,9 @@ export function toInstant(utcOffsets: readonly UtcOffset[], date: CalendarDate, 
 export function changeShipTime(utcOffsets: readonly UtcOffset[], change: UtcOffset): UtcOffset[] {
   if (getOffsetMinutes(utcOffsets, change.effectiveAt) === change.offsetMinutes) return [...utcOffsets];
   return [...utcOffsets.filter(({ effectiveAt }) => effectiveAt <= change.effectiveAt), change];
+}
+
+/** The phone's own offset, effective from now. */
+export function getPhoneOffset(clock: Clock): UtcOffset {
+  return { effectiveAt: clock.getInstant(), offsetMinutes: clock.getUtcOffsetMinutes() };
 }

@@ -1,18 +1,13 @@
 import { z } from "zod";
-
 import { calendarDateSchema, utcOffsetSchema, type Instant, type UtcOffset } from "../../types/time";
 import { MAX_NAME_LENGTH, type Voyage } from "../../types/voyage";
+import { buildRequiredTextSchema, buildTextSchema } from "../../utils/textSchemas";
 import { changeShipTime, getOffsetMinutes, toShipDate } from "../Time/shipTime";
-
-const NAME_ERROR = `Name must be 1–${MAX_NAME_LENGTH} characters`;
 
 export const voyageFormSchema = z
   .object({
-    name: z.string().trim().min(1, NAME_ERROR).max(MAX_NAME_LENGTH, NAME_ERROR),
-    shipName: z
-      .string()
-      .trim()
-      .max(MAX_NAME_LENGTH, `Ship name must be at most ${MAX_NAME_LENGTH} characters`),
+    name: buildRequiredTextSchema("Name", MAX_NAME_LENGTH),
+    shipName: buildTextSchema("Ship name", MAX_NAME_LENGTH),
     startDate: calendarDateSchema,
     /** "" for an open-ended voyage. */
     endDate: z.string(),

@@ -1,6 +1,5 @@
 import { useMemo } from "react";
-
-import { selectSightingsOnDate } from "../../domain/QuickLog/quickLogTiles";
+import { selectSightingsOnDate } from "../../domain/Sightings/selectSightings";
 import type { Sighting } from "../../types/sighting";
 import { useOwnSightings } from "../Sightings/useSightings";
 import { useShipTime } from "../Voyage/useShipTime";

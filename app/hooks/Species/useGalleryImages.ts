@@ -2,8 +2,7 @@ import { SPECIES_IMAGES } from "../../content/speciesImages";
 import { SPECIES_PHOTOS } from "../../content/speciesPhotos";
 import { useServices } from "../../contexts/AppContext";
 import { isOwnSighting } from "../../domain/Sightings/selectSightings";
-import { formatDate } from "../../domain/Time/formatTime";
-import { toShipDate } from "../../domain/Time/shipTime";
+import { formatShipDate } from "../../domain/Time/formatTime";
 import { getVoyagePath } from "../../services/Storage/storagePaths";
 import type { Sighting } from "../../types/sighting";
 import type { GalleryImage } from "../../types/speciesImages";
@@ -45,7 +44,7 @@ export function useGalleryImages({
       source: { uri: fileStorage.getUri(getVoyagePath(sighting.voyageId, photoName)) },
       caption: joinParts(
         isOwnSighting(sighting) ? "Your photo" : "Photo",
-        formatDate(toShipDate(utcOffsets, sighting.observedAt), "d MMMM"),
+        formatShipDate(utcOffsets, sighting.observedAt, "d MMMM"),
       ),
       isIllustration: false,
     }));

@@ -1,11 +1,11 @@
 import { useEffect, useMemo, useState } from "react";
-
 import { useServices, useStores } from "../../contexts/AppContext";
 import { planExportParts, type ExportPart } from "../../domain/Sync/planExportParts";
 import { countOffVoyageSightings } from "../../domain/Sync/selectExportRecords";
 import { summarizeExport } from "../../domain/Sync/summarizeExport";
 import { planExportWithPhotos } from "../../services/Sync/exportArchive";
 import { buildExportPayload } from "../../stores/buildExportPayload";
+import { getActiveRecords } from "../../stores/selectors";
 import type { SyncKind } from "../../types/sync";
 
 /** Takes a snapshot of the active voyage, so that the shared file holds exactly what the screen described. */
@@ -17,7 +17,7 @@ export function useExportPlan(kind: SyncKind) {
   const [partsWithPhotos, setPartsWithPhotos] = useState<ExportPart[] | null>(null);
   const [hasFailed, setHasFailed] = useState(false);
   const [offVoyageCount] = useState(() => {
-    const storedEntries = stores.voyages.getState().activeRecords.sightings.getEntries();
+    const storedEntries = getActiveRecords(stores).sightings.getEntries();
     return countOffVoyageSightings(kind, storedEntries, payload.voyage, stores.settings.getState().deviceId);
   });
 

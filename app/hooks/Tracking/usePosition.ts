@@ -1,7 +1,7 @@
 import { useCallback, useEffect, useSyncExternalStore } from "react";
 import { useStore } from "zustand";
-
 import { useStores } from "../../contexts/AppContext";
+import { getLastKnownFix } from "../../stores/selectors";
 import type { LocationStatus, PositionFix } from "../../types/position";
 import { useAppNavigation } from "../Common/useAppNavigation";
 import { useVoyageRecords } from "../Voyage/useVoyageRecords";
@@ -21,25 +21,23 @@ export function useLastKnownFix(): PositionFix | null {
  */
 export function useFixSelector<Value>(selectValue: (fix: PositionFix | null) => Value): Value {
   const navigation = useAppNavigation();
-  const { position } = useStores();
+  const stores = useStores();
   const { track } = useVoyageRecords();
 
   const subscribeToFixes = useCallback(
     (onChange: () => void) => {
       const notifyIfFocused = () => navigation.isFocused() && onChange();
       const subscriptions = [
-        position.subscribe(notifyIfFocused),
+        stores.position.subscribe(notifyIfFocused),
         track.subscribe(notifyIfFocused),
         navigation.addListener("focus", onChange),
       ];
       return () => subscriptions.forEach((unsubscribe) => unsubscribe());
     },
-    [navigation, position, track],
+    [navigation, stores, track],
   );
 
-  return useSyncExternalStore(subscribeToFixes, () =>
-    selectValue(position.getState().latestFix ?? track.getState().points.at(-1) ?? null),
-  );
+  return useSyncExternalStore(subscribeToFixes, () => selectValue(getLastKnownFix(stores) ?? null));
 }
 
 /** Asks for location permission and keeps fixes arriving while the component is mounted, even with Tracking off. */

@@ -1,7 +1,6 @@
 import { useMemo } from "react";
-
 import { useServices } from "../../contexts/AppContext";
-import { toShipDate } from "../../domain/Time/shipTime";
+import { getPhoneOffset, toShipDate } from "../../domain/Time/shipTime";
 import type { UtcOffset } from "../../types/time";
 import { useNow } from "../Common/useNow";
 import { useActiveVoyage } from "./useActiveVoyage";
@@ -10,10 +9,7 @@ import { useActiveVoyage } from "./useActiveVoyage";
 export function useUtcOffsets(): readonly UtcOffset[] {
   const { clock } = useServices();
   const utcOffsets = useActiveVoyage()?.utcOffsets;
-  return useMemo(
-    () => utcOffsets ?? [{ effectiveAt: clock.getInstant(), offsetMinutes: clock.getUtcOffsetMinutes() }],
-    [utcOffsets, clock],
-  );
+  return useMemo(() => utcOffsets ?? [getPhoneOffset(clock)], [utcOffsets, clock]);
 }
 
 /** Like `useUtcOffsets`, and renders again as time passes. */

@@ -1,9 +1,8 @@
 import { zodResolver } from "@hookform/resolvers/zod";
 import { useForm } from "react-hook-form";
-
 import { useServices, useStores } from "../../contexts/AppContext";
 import { hasVoyageEnded } from "../../domain/Time/calendar";
-import { toShipDate } from "../../domain/Time/shipTime";
+import { getPhoneOffset, toShipDate } from "../../domain/Time/shipTime";
 import {
   toVoyageFields,
   toVoyageFormValues,
@@ -22,10 +21,7 @@ export function useVoyageForm(voyage: Voyage | undefined, onSaved: () => void) {
   const offerTracking = useTrackingOffer();
   const { control, handleSubmit, formState } = useForm({
     resolver: zodResolver(voyageFormSchema),
-    defaultValues: toVoyageFormValues(voyage, {
-      effectiveAt: clock.getInstant(),
-      offsetMinutes: clock.getUtcOffsetMinutes(),
-    }),
+    defaultValues: toVoyageFormValues(voyage, getPhoneOffset(clock)),
   });
   const { allowLeaving } = useDiscardGuard(formState.isDirty);
 

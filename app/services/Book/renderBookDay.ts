@@ -3,7 +3,7 @@ import { listDayPhotos } from "../../domain/Book/selectBookPhotos";
 import { formatDistance } from "../../domain/Geo/formatGeo";
 import type { JourneyDay } from "../../domain/Journey/buildJourney";
 import { formatDayTitle } from "../../domain/Journey/formatDayTitle";
-import { listVisitedSites } from "../../domain/Report/describeReport";
+import { listVisitedSites } from "../../domain/Report/listReportRows";
 import { formatDayHeading } from "../../domain/Time/formatTime";
 import { toShipTime } from "../../domain/Time/shipTime";
 import { splitIntoChunks } from "../../utils/collections";

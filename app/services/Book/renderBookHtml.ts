@@ -1,10 +1,10 @@
 import { findExportedTaxon } from "../../content/nameSighting";
 import { hasDayRecords } from "../../domain/Book/hasDayRecords";
-import { formatDistanceValue, formatLatitude, UNIT_SYSTEMS } from "../../domain/Geo/formatGeo";
-import { listVisitedSites } from "../../domain/Report/describeReport";
+import { buildJourneyStatistics } from "../../domain/Journey/buildJourneyStatistics";
+import { listVisitedSites } from "../../domain/Report/listReportRows";
 import { formatDate, formatDateRange } from "../../domain/Time/formatTime";
 import { splitIntoChunks } from "../../utils/collections";
-import { formatNumber, joinParts, pluralize } from "../../utils/formatText";
+import { formatNumber, joinParts } from "../../utils/formatText";
 import { html, type Html, type HtmlContent } from "../../utils/html";
 import { renderDocument, renderFigures, renderMap } from "../Pdf/renderDocument";
 import type { BookContent } from "./bookContent";
@@ -29,15 +29,10 @@ function renderCover({ voyage, coverUri }: BookContent): Html {
 }
 
 function renderOverview({ journey, units }: BookContent): Html {
-  const { distanceM, tally, landingCount, southernmostLat, days } = journey;
+  const { days } = journey;
   const trackDays = days.flatMap(({ trackDay }) => trackDay ?? []);
   const sites = listVisitedSites(days.flatMap(({ landings }) => landings));
-  const figures = renderFigures([
-    { value: formatDistanceValue(distanceM, units), label: `${UNIT_SYSTEMS[units].distanceSymbol} sailed` },
-    { value: formatNumber(tally.species.length), label: "Species" },
-    { value: formatNumber(landingCount), label: pluralize(landingCount, "Landing") },
-    { value: southernmostLat === null ? "–" : formatLatitude(southernmostLat, 0), label: "Furthest south" },
-  ]);
+  const figures = renderFigures(Object.values(buildJourneyStatistics(journey, units)));
   const hasMap = trackDays.length + sites.length > 0;
   return html`<section class="${hasMap && "page"}">
     <p class="overline">The voyage</p>

@@ -3,6 +3,8 @@ import {
   getRemainingLockoutMs,
   isValidPin,
   limitLockout,
+  MAX_PIN_LENGTH,
+  MIN_PIN_LENGTH,
   NO_PIN_ATTEMPTS,
   type PinAttempts,
 } from "../../domain/Guide/pinRules";
@@ -75,7 +77,8 @@ export function createPinVerifier(
 
     storePin: (pin: string) =>
       queue.enqueue(async () => {
-        if (!isValidPin(pin)) throw new RangeError("pin must have 4 to 8 digits");
+        if (!isValidPin(pin))
+          throw new RangeError(`pin must have ${MIN_PIN_LENGTH} to ${MAX_PIN_LENGTH} digits`);
         const pinSalt = createPinSalt(cryptoProvider);
         const guidePinHash = await hashPin(cryptoProvider, pin, pinSalt);
         await writePinRecord(secureStorage, { guidePinHash, pinSalt, ...NO_PIN_ATTEMPTS });

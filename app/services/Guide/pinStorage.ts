@@ -1,7 +1,7 @@
 import { z } from "zod";
-
 import type { CryptoProvider, SecureStorage } from "../../types/deviceServices";
 import { instantSchema } from "../../types/time";
+import { computeSha256Hex } from "../../utils/computeSha256Hex";
 import { toHex } from "../../utils/toHex";
 
 const PIN_KEY = "guide-pin";
@@ -19,8 +19,8 @@ export function createPinSalt(cryptoProvider: CryptoProvider): string {
   return toHex(cryptoProvider.getRandomBytes(SALT_BYTE_COUNT));
 }
 
-export async function hashPin(cryptoProvider: CryptoProvider, pin: string, pinSalt: string): Promise<string> {
-  return toHex(await cryptoProvider.computeSha256(new TextEncoder().encode(`${pinSalt}:${pin}`)));
+export function hashPin(cryptoProvider: CryptoProvider, pin: string, pinSalt: string): Promise<string> {
+  return computeSha256Hex(cryptoProvider, `${pinSalt}:${pin}`);
 }
 
 /** Returns null if no record is stored. Rejects if secure storage fails or the record is invalid. */

@@ -2,7 +2,7 @@ import { buildDarwinCoreCsv, selectDarwinCoreRecords } from "../../domain/OpenDa
 import { buildEbirdFiles, selectEbirdRecords } from "../../domain/OpenData/ebird";
 import { buildGpx, buildGpxSegments, selectGpxRecords } from "../../domain/OpenData/gpx";
 import type { OpenSelection } from "../../domain/OpenData/selectOpenRecords";
-import { createShareableSightingFilter, createVoyageDateFilter } from "../../domain/Voyage/voyageDates";
+import { createShareableSightingFilter, selectShareablePoints } from "../../domain/Voyage/voyageDates";
 import type { DeviceServices } from "../../types/deviceServices";
 import type { TrackPoint } from "../../types/position";
 import type { NamedSighting } from "../../types/sighting";
@@ -27,12 +27,6 @@ interface FormatWriter {
   buildFiles(openExport: OpenExport): string[];
 }
 
-/** The track is limited to the voyage's dates, so that it reveals no home address. */
-function selectExportedPoints({ voyage, points }: OpenExport): TrackPoint[] {
-  const isDuringVoyage = createVoyageDateFilter(voyage);
-  return points.filter(({ recordedAt }) => isDuringVoyage(recordedAt));
-}
-
 function selectShareableSightings({ voyage, sightings }: OpenExport): NamedSighting[] {
   return sightings.filter(createShareableSightingFilter(voyage));
 }
@@ -42,8 +36,8 @@ const FORMAT_WRITERS: Record<OpenFormat, FormatWriter> = {
     namePart: "track",
     extension: "gpx",
     selectRecords: selectGpxRecords,
-    buildFiles: (openExport) => [
-      buildGpx(openExport.voyage.name, selectExportedPoints(openExport), openExport.sightings),
+    buildFiles: ({ voyage, points, sightings }) => [
+      buildGpx(voyage.name, selectShareablePoints(voyage, points), sightings),
     ],
   },
   ebird: {
@@ -61,11 +55,11 @@ const FORMAT_WRITERS: Record<OpenFormat, FormatWriter> = {
 };
 
 export function summarizeOpenExport(openExport: OpenExport) {
-  const { format } = openExport;
+  const { format, voyage, points } = openExport;
   const sightings = selectShareableSightings(openExport);
   const { records, omissions } = FORMAT_WRITERS[format].selectRecords(sightings);
   return {
-    pointCount: format === "gpx" ? buildGpxSegments(selectExportedPoints(openExport)).flat().length : 0,
+    pointCount: format === "gpx" ? buildGpxSegments(selectShareablePoints(voyage, points)).flat().length : 0,
     sightingCount: records.length,
     offVoyageCount: openExport.sightings.length - sightings.length,
     omissions,

@@ -2,6 +2,7 @@ import { PDF_PAGE } from "../../constants/pdfPage";
 import { STANDARD_THEME } from "../../constants/theme";
 import { COASTLINE_LEVELS } from "../../content/coastline";
 import { renderRouteSvg, type RouteSvgOptions } from "../../domain/Map/renderRouteSvg";
+import type { Statistic } from "../../types/statistic";
 import { html, type Html, type HtmlContent } from "../../utils/html";
 
 const { colors, map: mapColors } = STANDARD_THEME;
@@ -53,7 +54,7 @@ export function renderMap(options: Omit<RouteSvgOptions, "coastlineLevels" | "co
 }
 
 /** A row of large numbers over captions, which each document styles as `.figure`. */
-export function renderFigures(figures: readonly { value: string; label: string }[]): Html {
+export function renderFigures(figures: readonly Statistic[]): Html {
   const cells = figures.map(
     ({ value, label }) => html`<div class="figure"><strong>${value}</strong> ${label}</div>`,
   );

@@ -3,8 +3,8 @@ import type { DayPlan } from "../../domain/Plan/planFrames";
 import { renderQrSvg } from "../../domain/Plan/renderQrSvg";
 import { isLiveRecord } from "../../domain/Records/syncFields";
 import { formatCancellation, formatEndTime } from "../../domain/Schedule/scheduleText";
-import { formatDate, formatDayHeading } from "../../domain/Time/formatTime";
-import { toShipDate, toShipTime } from "../../domain/Time/shipTime";
+import { formatDayHeading, formatShipDate } from "../../domain/Time/formatTime";
+import { toShipTime } from "../../domain/Time/shipTime";
 import type { ScheduleItem } from "../../types/schedule";
 import { joinParts } from "../../utils/formatText";
 import { html, renderLines, type Html } from "../../utils/html";
@@ -48,7 +48,7 @@ function renderCode(code: string, index: number, codes: readonly string[]): Html
 export function renderPlanHtml({ date, payload }: DayPlan, codes: readonly string[]): string {
   const { voyage, records, exportedAt } = payload;
   const heading = formatDayHeading(voyage, date);
-  const issueDate = formatDate(toShipDate(voyage.utcOffsets, exportedAt));
+  const issueDate = formatShipDate(voyage.utcOffsets, exportedAt);
   const body = html`
     <p class="overline">${joinParts(voyage.name, voyage.shipName)}</p>
     <h1>${heading}</h1>

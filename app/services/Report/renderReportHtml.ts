@@ -1,13 +1,9 @@
 import { STANDARD_THEME } from "../../constants/theme";
 import { getSiteMagnification } from "../../domain/Map/renderRouteSvg";
-import {
-  describeRoute,
-  formatGenerationTime,
-  listKeyFigures,
-  listVisitedSites,
-} from "../../domain/Report/describeReport";
+import { describeRoute, formatGenerationTime, listKeyFigures } from "../../domain/Report/describeReport";
+import { listVisitedSites } from "../../domain/Report/listReportRows";
 import { toTrackDay } from "../../domain/Report/reportRoute";
-import { formatDateRange, formatUtcOffset } from "../../domain/Time/formatTime";
+import { formatDateRange, formatUtcOffsets } from "../../domain/Time/formatTime";
 import type { ReportModel } from "../../types/reportModel";
 import type { Units } from "../../types/settings";
 import { joinParts } from "../../utils/formatText";
@@ -46,8 +42,7 @@ const REPORT_STYLES = `
 
 function renderTitleBlock(report: ReportModel): Html {
   const { voyage } = report;
-  const offsets = voyage.utcOffsets.map(({ offsetMinutes }) => formatUtcOffset(offsetMinutes));
-  const timeNote = `All times are ship time (${offsets.join(", then ")})`;
+  const timeNote = `All times are ship time (${formatUtcOffsets(voyage.utcOffsets)})`;
   return html`<header>
     <p class="overline">Trip report</p>
     <h1>${voyage.name}</h1>

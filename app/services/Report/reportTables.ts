@@ -6,11 +6,10 @@ import {
   describeDuplicates,
   formatActivityTimes,
   formatActivityTitle,
-  formatReportDate,
   formatVisitTimes,
-  listCancellations,
-  listSkippedChecks,
 } from "../../domain/Report/describeReport";
+import { listCancellations, listSkippedChecks } from "../../domain/Report/listReportRows";
+import { formatShortDate } from "../../domain/Time/formatTime";
 import type { ReportModel, ReportVisit } from "../../types/reportModel";
 import type { CalendarDate } from "../../types/time";
 import { formatNumber } from "../../utils/formatText";
@@ -23,7 +22,7 @@ const MISSING_VALUE = "–";
 const DATE_COLUMN: TableColumn<{ date: CalendarDate }> = {
   heading: "Date",
   widthPercent: 12,
-  getText: ({ date }) => formatReportDate(date),
+  getText: ({ date }) => formatShortDate(date),
 };
 
 function createNumberColumn<Row>(

@@ -1,9 +1,6 @@
 import { z } from "zod";
-
-import type { CryptoProvider } from "../../types/deviceServices";
 import { photoNameSchema } from "../../types/sighting";
 import { SYNC_FORMAT_VERSION, syncPayloadSchema } from "../../types/sync";
-import { toHex } from "../../utils/toHex";
 
 export const MANIFEST_NAME = "manifest.json";
 export const ARCHIVE_FORMAT = "iceblink-sync";
@@ -31,10 +28,3 @@ export const headerSchema = syncPayloadSchema
   .pick({ kind: true, exportedAt: true, voyage: true })
   .extend({ part: z.object({ number: z.int().positive(), count: z.int().positive() }) });
 export type Header = z.infer<typeof headerSchema>;
-
-export async function computeChecksum(
-  cryptoProvider: CryptoProvider,
-  bytes: Uint8Array<ArrayBuffer>,
-): Promise<string> {
-  return toHex(await cryptoProvider.computeSha256(bytes));
-}

@@ -14,11 +14,11 @@ import {
 import type { DeviceServices, FileStorage } from "../../types/deviceServices";
 import { syncRecordsSchema, type ImportSource, type SyncRecords } from "../../types/sync";
 import { sumValues } from "../../utils/collections";
+import { computeSha256Hex } from "../../utils/computeSha256Hex";
 import { ignoreError } from "../../utils/ignoreError";
 import { advanceTask, type TaskControl } from "../Files/taskControl";
 import { TEMPORARY_DIRECTORY } from "../Storage/storagePaths";
 import {
-  computeChecksum,
   headerSchema,
   MANIFEST_NAME,
   manifestSchema,
@@ -88,7 +88,7 @@ export async function readArchive(
 
   async function readVerifiedFile({ name, byteCount, sha256 }: IndexedFile): Promise<Uint8Array> {
     const bytes = await readEntry(name, byteCount);
-    if ((await computeChecksum(cryptoProvider, bytes)) !== sha256) {
+    if ((await computeSha256Hex(cryptoProvider, bytes)) !== sha256) {
       throw new ImportRefusedError("damaged", `${name} does not match its sha256`);
     }
     await advanceTask(task, ++verifiedFileCount / fileCount);

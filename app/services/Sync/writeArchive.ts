@@ -3,17 +3,11 @@ import { countEntries } from "../../domain/Sync/syncRecords";
 import type { DeviceServices } from "../../types/deviceServices";
 import { RECORD_TYPES, type SyncRecords } from "../../types/sync";
 import { splitIntoChunks } from "../../utils/collections";
+import { computeSha256Hex } from "../../utils/computeSha256Hex";
 import type { TaskControl } from "../Files/taskControl";
 import { writeZip, type ZipEntry } from "../Files/writeZip";
 import { getVoyagePath } from "../Storage/storagePaths";
-import {
-  ARCHIVE_FORMAT,
-  computeChecksum,
-  MANIFEST_NAME,
-  type Header,
-  type IndexedFile,
-  type Manifest,
-} from "./archiveFormat";
+import { ARCHIVE_FORMAT, MANIFEST_NAME, type Header, type IndexedFile, type Manifest } from "./archiveFormat";
 
 interface ArchiveFile {
   name: string;
@@ -55,7 +49,7 @@ export function writeArchive(
   function createIndexedEntry({ name, readBytes }: ArchiveFile): ZipEntry {
     async function readContent(): Promise<Uint8Array> {
       const bytes = await readBytes();
-      const sha256 = await computeChecksum(cryptoProvider, bytes);
+      const sha256 = await computeSha256Hex(cryptoProvider, bytes);
       writtenFiles.set(name, { name, byteCount: bytes.length, sha256 });
       return bytes;
     }

@@ -1,0 +1,5 @@
+/** A large figure over its caption. */
+export interface Statistic {
+  value: string;
+  label: string;
+}
