@@ -1,5 +1,6 @@
 import { Icon } from "../components/Common/Icon";
 import { Screen } from "../components/Common/Screen";
+import { PlanItemList } from "../components/Plan/PlanItemList";
 import { ScannerSection } from "../components/Plan/ScannerSection";
 import { ScanRefusal } from "../components/Plan/ScanRefusal";
 import { Viewfinder } from "../components/Plan/Viewfinder";
@@ -24,7 +25,9 @@ export function PlanScannerScreen() {
             pendingImport={result.pendingImport}
             onImported={(voyageId) => openImportedPlan(voyageId, result.date)}
             onClose={restartScan}
-          />
+          >
+            <PlanItemList entries={result.pendingImport.source.payload.records.schedule} />
+          </ImportPreviewModal>
         </>
       )}
     </Screen>

@@ -1,5 +1,5 @@
 import { BottomSheetScrollView } from "@gorhom/bottom-sheet";
-import { useMemo, useState } from "react";
+import { useMemo, useState, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { SPACING } from "../../constants/layout";
 import { SAVE_ERROR_MESSAGE } from "../../constants/messages";
@@ -23,6 +23,8 @@ interface ImportPreviewModalProps {
   pendingImport: PendingImport;
   /** By default, the kind of file. */
   title?: string;
+  /** Shown below the counts. */
+  children?: ReactNode;
   /** Receives the id of the voyage that the records went into. */
   onImported(voyageId: string): void;
   onClose(): void;
@@ -38,7 +40,13 @@ function describeSource({ payload: { voyage, exportedAt }, part }: ImportSource)
 }
 
 /** Shows what an import would change, and applies it on confirmation. */
-export function ImportPreviewModal({ pendingImport, title, onImported, onClose }: ImportPreviewModalProps) {
+export function ImportPreviewModal({
+  pendingImport,
+  title,
+  children,
+  onImported,
+  onClose,
+}: ImportPreviewModalProps) {
   const { source, defaultOptions, previewImport, applyImport } = pendingImport;
   const { hapticFeedback } = useServices();
   const [options, setOptions] = useState(defaultOptions);
@@ -90,6 +98,7 @@ export function ImportPreviewModal({ pendingImport, title, onImported, onClose }
           />
         )}
         {rows.length > 0 && <ImportCounts rows={rows} />}
+        {children}
       </BottomSheetScrollView>
       <ScreenFooter>
         {importAction.hasFailed && (
