@@ -41,9 +41,11 @@ async function readVoyageState({ stores, services }, voyageId) {
   };
 }
 
-/** `updatedAt` is omitted, because repeating a step that had succeeded advances it. */
+/** Ignores the order of a record's fields, and `updatedAt`, which repeating a step that had succeeded advances. */
 function serializeValue(value) {
-  return JSON.stringify(value, (key, fieldValue) => (key === "updatedAt" ? undefined : fieldValue));
+  if (typeof value !== "object" || value === null) return JSON.stringify(value);
+  const fieldNames = Object.keys(value).filter((name) => name !== "updatedAt");
+  return JSON.stringify(Object.fromEntries(fieldNames.sort().map((name) => [name, value[name]])));
 }
 
 /** Returns everything that the user can observe. `values` has one JSON text per record, photo and setting. */
