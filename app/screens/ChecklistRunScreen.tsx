@@ -7,14 +7,14 @@ import { EmptyState } from "../components/Common/EmptyState";
 import { Screen } from "../components/Common/Screen";
 import { HeadcountSection } from "../components/Headcount/HeadcountSection";
 import { formatLandingTime } from "../domain/Checklist/landingChecklists";
-import { useLandingChecklists } from "../hooks/Checklist/useLandingChecklists";
+import { useLandingChecklist } from "../hooks/Checklist/useLandingChecklists";
 import { useShipTime } from "../hooks/Voyage/useShipTime";
 import type { ScreenProps } from "../types/navigation";
 import { joinParts } from "../utils/formatText";
 
 export function ChecklistRunScreen({ route, navigation }: ScreenProps<"ChecklistRun">) {
   const { today } = useShipTime();
-  const checklist = useLandingChecklists().find(({ run }) => run.id === route.params.runId);
+  const checklist = useLandingChecklist(route.params.runId);
 
   if (!checklist) {
     return (

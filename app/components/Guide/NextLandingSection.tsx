@@ -4,7 +4,7 @@ import { RADII } from "../../constants/layout";
 import { useTheme } from "../../contexts/ThemeContext";
 import { formatLandingTime } from "../../domain/Checklist/landingChecklists";
 import { formatCountdown, formatEndTime } from "../../domain/Schedule/scheduleText";
-import { useLandingChecklists } from "../../hooks/Checklist/useLandingChecklists";
+import { useLandingChecklist } from "../../hooks/Checklist/useLandingChecklists";
 import { useStartChecklist } from "../../hooks/Checklist/useStartChecklist";
 import { useLandingSite } from "../../hooks/Sites/useLandingSites";
 import { useShipTime } from "../../hooks/Voyage/useShipTime";
@@ -25,7 +25,7 @@ export function NextLandingSection({ landing }: NextLandingSectionProps) {
   const { utcOffsets, now, today } = useShipTime();
   const startChecklist = useStartChecklist();
   const site = useLandingSite(landing.landingSiteId);
-  const checklist = useLandingChecklists().find(({ run }) => run.scheduleItemId === landing.id);
+  const checklist = useLandingChecklist(landing.id);
 
   return (
     <>

@@ -1,5 +1,5 @@
 import type { LandingChecklist } from "../../domain/Checklist/landingChecklists";
-import { useLandingChecklists } from "../../hooks/Checklist/useLandingChecklists";
+import { useLandingChecklist } from "../../hooks/Checklist/useLandingChecklists";
 import { useStartChecklist } from "../../hooks/Checklist/useStartChecklist";
 import type { ScheduleItem } from "../../types/schedule";
 import { ItemLink, type ItemLinkProps } from "./ItemLink";
@@ -19,7 +19,7 @@ function describeChecklist(checklist: LandingChecklist | undefined): Omit<ItemLi
 
 /** Starts or opens a landing's checklist. A run stays reachable if its item is cancelled or changes type. */
 export function ChecklistLink({ item }: ChecklistLinkProps) {
-  const checklist = useLandingChecklists().find(({ run }) => run.scheduleItemId === item.id);
+  const checklist = useLandingChecklist(item.id);
   const startChecklist = useStartChecklist();
   const canStart = item.type === "landing" && item.status !== "cancelled";
   if (!checklist && !canStart) return null;

@@ -1,6 +1,6 @@
 import { useOverlays, type Confirmation } from "../../contexts/OverlayContext";
 import type { LandingChecklist } from "../../domain/Checklist/landingChecklists";
-import { useLandingChecklists } from "../../hooks/Checklist/useLandingChecklists";
+import { useLandingChecklist } from "../../hooks/Checklist/useLandingChecklists";
 import { useActionContext } from "../../hooks/Common/useActionContext";
 import { useAsyncAction } from "../../hooks/Common/useAsyncAction";
 import { deleteScheduleItem } from "../../stores/deleteScheduleItem";
@@ -38,7 +38,7 @@ function buildConfirmation({ title }: ScheduleItem, checklist: LandingChecklist 
 export function DeleteItemButton({ item, onDeleted }: DeleteItemButtonProps) {
   const context = useActionContext();
   const { confirmAction } = useOverlays();
-  const checklist = useLandingChecklists().find(({ run }) => run.scheduleItemId === item.id);
+  const checklist = useLandingChecklist(item.id);
   const deletion = useAsyncAction(async () => {
     const confirmation = { ...buildConfirmation(item, checklist), cancelLabel: "Keep", isDestructive: true };
     if (!(await confirmAction(confirmation))) return;

@@ -6,6 +6,7 @@ import {
   type HeadcountEntry,
 } from "../../types/checklist";
 import type { Instant } from "../../types/time";
+import { groupByKey } from "../../utils/collections";
 import { summarizeHeadcount, type HeadcountSummary } from "../Headcount/summarizeHeadcount";
 
 export interface ChecklistItemStatus extends ChecklistItem {
@@ -69,4 +70,17 @@ export function getRunStatus(
     canComplete,
     isCompleted: run.state === "completed" && canComplete,
   };
+}
+
+/** `getRunStatus` for each of `runs`, in linear time. */
+export function getRunStatuses(
+  runs: readonly ChecklistRun[],
+  entries: readonly ChecklistEntry[],
+  headcounts: readonly HeadcountEntry[],
+): ChecklistRunStatus[] {
+  const entriesByRunId = groupByKey(entries, ({ runId }) => runId);
+  const headcountsByRunId = groupByKey(headcounts, ({ runId }) => runId);
+  return runs.map((run) =>
+    getRunStatus(run, entriesByRunId.get(run.id) ?? [], headcountsByRunId.get(run.id) ?? []),
+  );
 }

@@ -1,6 +1,6 @@
 import type { ReportActivity, ReportChecklist } from "../../types/reportModel";
-import { compareStrings, groupByKey, indexById } from "../../utils/collections";
-import { getRunStatus, type ChecklistRunStatus } from "../Checklist/getRunStatus";
+import { compareStrings, indexById } from "../../utils/collections";
+import { getRunStatuses, type ChecklistRunStatus } from "../Checklist/getRunStatus";
 import { toShipDate } from "../Time/shipTime";
 import type { ReportRecords } from "./reportRecords";
 
@@ -13,15 +13,14 @@ export interface LocatedRun extends ChecklistRunStatus, Pick<ReportChecklist, "d
 /** Earliest first. */
 export function locateRuns(records: ReportRecords, activities: readonly ReportActivity[]): LocatedRun[] {
   const activitiesById = indexById(activities);
-  const entriesByRunId = groupByKey(records.checklistEntries, ({ runId }) => runId);
-  const headcountsByRunId = groupByKey(records.headcounts, ({ runId }) => runId);
   const getSortKey = ({ date, time = "", run }: LocatedRun) => `${date} ${time} ${run.id}`;
 
-  return records.checklistRuns
-    .map((run): LocatedRun => {
+  return getRunStatuses(records.checklistRuns, records.checklistEntries, records.headcounts)
+    .map((status): LocatedRun => {
+      const { run } = status;
       const activity = activitiesById.get(run.scheduleItemId);
       return {
-        ...getRunStatus(run, entriesByRunId.get(run.id) ?? [], headcountsByRunId.get(run.id) ?? []),
+        ...status,
         activity,
         date: activity?.date ?? toShipDate(records.voyage.utcOffsets, run.createdAt),
         time: activity?.time,

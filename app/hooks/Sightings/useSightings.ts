@@ -2,6 +2,7 @@ import { useMemo } from "react";
 
 import { getSpeciesIds, isOwnSighting } from "../../domain/Sightings/selectSightings";
 import type { Sighting } from "../../types/sighting";
+import { useFocusedStore } from "../Common/useFocusedStore";
 import { useRecords, useVoyageRecords } from "../Voyage/useVoyageRecords";
 
 /** The active voyage's sightings, imported ones included, in no particular order. */
@@ -9,8 +10,9 @@ export function useSightings(): readonly Sighting[] {
   return useRecords(useVoyageRecords().sightings);
 }
 
+/** Home and the dashboard stay mounted under Quick Log, and must not render for each tap. */
 export function useOwnSightings(): readonly Sighting[] {
-  const sightings = useSightings();
+  const sightings = useFocusedStore(useVoyageRecords().sightings, (state) => state.records);
   return useMemo(() => sightings.filter(isOwnSighting), [sightings]);
 }
 

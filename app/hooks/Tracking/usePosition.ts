@@ -1,9 +1,9 @@
-import { useCallback, useEffect, useSyncExternalStore } from "react";
+import { useEffect } from "react";
 import { useStore } from "zustand";
 import { useStores } from "../../contexts/AppContext";
 import { getLastKnownFix } from "../../stores/selectors";
 import type { LocationStatus, PositionFix } from "../../types/position";
-import { useAppNavigation } from "../Common/useAppNavigation";
+import { useFocusedStore } from "../Common/useFocusedStore";
 import { useVoyageRecords } from "../Voyage/useVoyageRecords";
 
 export function useLocationStatus(): LocationStatus {
@@ -20,24 +20,10 @@ export function useLastKnownFix(): PositionFix | null {
  * A covered screen ignores fixes until it is focused again.
  */
 export function useFixSelector<Value>(selectValue: (fix: PositionFix | null) => Value): Value {
-  const navigation = useAppNavigation();
   const stores = useStores();
-  const { track } = useVoyageRecords();
-
-  const subscribeToFixes = useCallback(
-    (onChange: () => void) => {
-      const notifyIfFocused = () => navigation.isFocused() && onChange();
-      const subscriptions = [
-        stores.position.subscribe(notifyIfFocused),
-        track.subscribe(notifyIfFocused),
-        navigation.addListener("focus", onChange),
-      ];
-      return () => subscriptions.forEach((unsubscribe) => unsubscribe());
-    },
-    [navigation, stores, track],
-  );
-
-  return useSyncExternalStore(subscribeToFixes, () => selectValue(getLastKnownFix(stores) ?? null));
+  const getValue = () => selectValue(getLastKnownFix(stores) ?? null);
+  useFocusedStore(useVoyageRecords().track, getValue);
+  return useFocusedStore(stores.position, getValue);
 }
 
 /** Asks for location permission and keeps fixes arriving while the component is mounted, even with Tracking off. */
