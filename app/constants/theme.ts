@@ -1,5 +1,4 @@
 import type { TextStyle, ViewStyle } from "react-native";
-
 import type { BodyColor } from "../types/identification";
 import type { MapColors } from "../types/map";
 import { buildTypography, getFontFamily, type TextVariant } from "./typography";
@@ -62,7 +61,7 @@ export const BODY_COLOR_SWATCHES: Record<BodyColor, string> = {
 
 export type ColorName = keyof typeof STANDARD_COLORS;
 export type Tone = "primary" | "secondary" | "success" | "warning" | "danger" | "neutral";
-export type GradientName = "raspberry" | "blue" | "teal" | "orange" | "green" | "indigo" | "navy";
+export type GradientName = "raspberry" | "blue" | "teal" | "green" | "indigo" | "navy";
 type Gradient = readonly [string, string];
 
 export interface Theme {
@@ -102,7 +101,6 @@ export const STANDARD_THEME: Theme = {
     raspberry: ["#a82a59", "#d03f74"],
     blue: ["#1a5fc4", "#1f6fe0"],
     teal: ["#0b5c6b", "#0f7c8e"],
-    orange: ["#b4400f", "#c9500f"],
     green: ["#1e6b32", "#268240"],
     indigo: ["#4f5bd0", "#764ba2"],
     navy: ["#1a1a2e", "#26336b"],
@@ -171,7 +169,6 @@ export const OUTDOOR_THEME: Theme = {
     raspberry: SOLID_BLACK,
     blue: SOLID_BLACK,
     teal: SOLID_BLACK,
-    orange: SOLID_BLACK,
     green: SOLID_BLACK,
     indigo: SOLID_BLACK,
     navy: SOLID_BLACK,

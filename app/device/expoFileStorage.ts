@@ -1,5 +1,4 @@
 import { Directory, File, FileMode, Paths } from "expo-file-system";
-
 import type { FileStorage } from "../types/deviceServices";
 
 const READ_CHUNK_BYTES = 2 ** 20;
@@ -30,7 +29,7 @@ function removePath(path: string): void {
 }
 
 /** On Android, File.bytes holds a file twice in the Java heap, which a 100 MB import would exhaust. */
-function readInChunks(file: File): Uint8Array<ArrayBuffer> {
+function readFileInChunks(file: File): Uint8Array<ArrayBuffer> {
   const handle = file.open(FileMode.ReadOnly);
   try {
     const bytes = new Uint8Array(file.size);
@@ -45,7 +44,7 @@ function readInChunks(file: File): Uint8Array<ArrayBuffer> {
 
 export const expoFileStorage: FileStorage = {
   readText: async (path) => getFile(path).text(),
-  readBytes: async (path) => readInChunks(getFile(path)),
+  readBytes: async (path) => readFileInChunks(getFile(path)),
   writeText: async (path, text) => getWritableFile(path).write(text),
   remove: async (path) => removePath(path),
   getUri: (path) => getFile(path).uri,

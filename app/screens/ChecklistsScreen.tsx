@@ -4,18 +4,18 @@ import { UnplannedLandingButton } from "../components/Checklist/UnplannedLanding
 import { UnstartedLandingsSection } from "../components/Checklist/UnstartedLandingsSection";
 import { EmptyState } from "../components/Common/EmptyState";
 import { Screen } from "../components/Common/Screen";
-import { NoVoyageCard } from "../components/Guide/NoVoyageCard";
+import { NoVoyageCard } from "../components/Voyage/NoVoyageCard";
 import { isChecklistOpen, selectLandingsWithoutRun } from "../domain/Checklist/landingChecklists";
 import { useLandingChecklists } from "../hooks/Checklist/useLandingChecklists";
+import { useScheduleItems } from "../hooks/Schedule/useScheduleItems";
 import { useActiveVoyage } from "../hooks/Voyage/useActiveVoyage";
 import { useShipTime } from "../hooks/Voyage/useShipTime";
-import { useRecords, useVoyageRecords } from "../hooks/Voyage/useVoyageRecords";
 
 export function ChecklistsScreen() {
   const voyage = useActiveVoyage();
   const { today } = useShipTime();
   const checklists = useLandingChecklists();
-  const landings = selectLandingsWithoutRun(useRecords(useVoyageRecords().schedule), checklists);
+  const landings = selectLandingsWithoutRun(useScheduleItems(), checklists);
   const isEmpty = checklists.length === 0 && landings.length === 0;
 
   return (

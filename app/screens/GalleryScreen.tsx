@@ -1,13 +1,13 @@
 import { LinearGradient } from "expo-linear-gradient";
 import { useState } from "react";
 import { StyleSheet } from "react-native";
-
 import { Screen } from "../components/Common/Screen";
-import { formatPageCaption, ImagePager } from "../components/Gallery/ImagePager";
+import { formatPageCaption } from "../components/Gallery/formatPageCaption";
+import { ImagePager } from "../components/Gallery/ImagePager";
 import { Photo } from "../components/Gallery/Photo";
 import { PinchZoomView } from "../components/Gallery/PinchZoomView";
 import { useTheme } from "../contexts/ThemeContext";
-import { useGalleryImages } from "../hooks/Species/useGalleryImages";
+import { useGalleryImages } from "../hooks/Gallery/useGalleryImages";
 import type { ScreenProps } from "../types/navigation";
 
 export function GalleryScreen({ route }: ScreenProps<"Gallery">) {

@@ -4,22 +4,22 @@ import { Screen } from "../components/Common/Screen";
 import { AshoreAlert } from "../components/Guide/AshoreAlert";
 import { GuideSettingsSection } from "../components/Guide/GuideSettingsSection";
 import { GuideToolsSection } from "../components/Guide/GuideToolsSection";
-import { NoVoyageCard } from "../components/Guide/NoVoyageCard";
 import { TodayCard } from "../components/Guide/TodayCard";
+import { NoVoyageCard } from "../components/Voyage/NoVoyageCard";
 import { isChecklistOpen } from "../domain/Checklist/landingChecklists";
 import { findNextItem } from "../domain/Schedule/scheduleTiming";
 import { formatShortDate, formatVoyageProgress } from "../domain/Time/formatTime";
 import { useLandingChecklists } from "../hooks/Checklist/useLandingChecklists";
+import { useScheduleItems } from "../hooks/Schedule/useScheduleItems";
 import { useActiveVoyage } from "../hooks/Voyage/useActiveVoyage";
 import { useShipTime } from "../hooks/Voyage/useShipTime";
-import { useRecords, useVoyageRecords } from "../hooks/Voyage/useVoyageRecords";
 import type { ScreenProps } from "../types/navigation";
 import { joinParts } from "../utils/formatText";
 
 export function GuideDashboardScreen({ navigation }: ScreenProps<"GuideDashboard">) {
   const voyage = useActiveVoyage();
   const { utcOffsets, now, today } = useShipTime();
-  const landings = useRecords(useVoyageRecords().schedule).filter(({ type }) => type === "landing");
+  const landings = useScheduleItems().filter(({ type }) => type === "landing");
   const nextLanding = findNextItem(landings, utcOffsets, now);
   const openChecklists = useLandingChecklists().filter(isChecklistOpen);
 

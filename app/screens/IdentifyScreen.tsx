@@ -1,11 +1,10 @@
 import { useState } from "react";
-
 import { QuestionPage } from "../components/Identify/QuestionPage";
 import { ResultsPage } from "../components/Identify/ResultsPage";
 import { IDENTIFIABLE_SPECIES } from "../content/identifiableSpecies";
 import { rankSpecies } from "../domain/Identification/rankSpecies";
 import { useQuestionnaire } from "../hooks/Identify/useQuestionnaire";
-import { useLocality } from "../hooks/Species/useLikelySpecies";
+import { useLocality } from "../hooks/Species/useLocality";
 import type { Locality } from "../types/identification";
 
 export function IdentifyScreen() {

@@ -4,7 +4,8 @@ import { SectionTitle } from "../components/Common/SectionTitle";
 import { BookCard } from "../components/Journey/BookCard";
 import { OpenExportSection } from "../components/OpenData/OpenExportSection";
 import { ExportSection } from "../components/Sync/ExportSection";
-import { NoVoyageToExport } from "../components/Sync/NoVoyageToExport";
+import { NO_VOYAGE_TEXT } from "../components/Sync/syncLabels";
+import { NoVoyageCard } from "../components/Voyage/NoVoyageCard";
 import { useOwnSightings } from "../hooks/Sightings/useSightings";
 import { useActiveVoyage } from "../hooks/Voyage/useActiveVoyage";
 
@@ -15,7 +16,7 @@ export function JourneyExportScreen() {
   if (!voyage) {
     return (
       <Screen title="Export journey">
-        <NoVoyageToExport />
+        <NoVoyageCard {...NO_VOYAGE_TEXT} />
       </Screen>
     );
   }

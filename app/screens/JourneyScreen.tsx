@@ -1,23 +1,19 @@
-import { Button } from "../components/Common/Button";
-import { EmptyState } from "../components/Common/EmptyState";
 import { Screen } from "../components/Common/Screen";
 import { JourneyTimeline } from "../components/Journey/JourneyTimeline";
+import { NoVoyageCard } from "../components/Voyage/NoVoyageCard";
 import { useActiveVoyage } from "../hooks/Voyage/useActiveVoyage";
-import type { ScreenProps } from "../types/navigation";
 
-export function JourneyScreen({ navigation }: ScreenProps<"Journey">) {
+export function JourneyScreen() {
   const voyage = useActiveVoyage();
 
   if (!voyage) {
     return (
       <Screen title="Journey">
-        <EmptyState
+        <NoVoyageCard
           speciesId="wandering-albatross"
           title="Your story starts here"
           message="Each day of your voyage gets a map, its sightings and a diary note."
-        >
-          <Button label="Start a voyage" icon="boat" onPress={() => navigation.navigate("VoyageSetup")} />
-        </EmptyState>
+        />
       </Screen>
     );
   }

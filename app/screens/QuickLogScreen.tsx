@@ -1,13 +1,12 @@
 import { useState } from "react";
 import { useStore } from "zustand";
-
 import { Screen } from "../components/Common/Screen";
-import { NoVoyageCard } from "../components/Guide/NoVoyageCard";
 import { QuickCountModal } from "../components/QuickLog/QuickCountModal";
 import { QuickLogGrid } from "../components/QuickLog/QuickLogGrid";
 import { QuickLogStatusBar } from "../components/QuickLog/QuickLogStatusBar";
 import { QuickLogToolbar } from "../components/QuickLog/QuickLogToolbar";
 import { SpeciesPickerModal } from "../components/Species/SpeciesPickerModal";
+import { NoVoyageCard } from "../components/Voyage/NoVoyageCard";
 import { useActionContext } from "../hooks/Common/useActionContext";
 import { useDiscardGuard } from "../hooks/Common/useDiscardGuard";
 import { useTodaySightings } from "../hooks/QuickLog/useTodaySightings";

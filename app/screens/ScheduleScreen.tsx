@@ -1,6 +1,5 @@
 import { useMemo, useState } from "react";
 import { ScrollView, StyleSheet } from "react-native";
-
 import { Button } from "../components/Common/Button";
 import { EmptyState } from "../components/Common/EmptyState";
 import { Row } from "../components/Common/Row";
@@ -11,8 +10,8 @@ import { ScheduleList } from "../components/Schedule/ScheduleList";
 import { SPACING } from "../constants/layout";
 import { selectCopyableItems } from "../domain/Schedule/buildItemCopies";
 import { useDayItems } from "../hooks/Schedule/useDayItems";
+import { useScheduleItems } from "../hooks/Schedule/useScheduleItems";
 import { useShipTime } from "../hooks/Voyage/useShipTime";
-import { useRecords, useVoyageRecords } from "../hooks/Voyage/useVoyageRecords";
 import type { ScreenProps } from "../types/navigation";
 import type { ScheduleItem } from "../types/schedule";
 
@@ -22,7 +21,7 @@ export function ScheduleScreen({ navigation, route }: ScreenProps<"Schedule">) {
   const { today } = useShipTime();
   const [date, setDate] = useState(route.params?.date ?? today);
   const [sheet, setSheet] = useState<OpenSheet | null>(null);
-  const items = useRecords(useVoyageRecords().schedule);
+  const items = useScheduleItems();
   const dayItems = useDayItems(date);
   const copyableItems = useMemo(() => selectCopyableItems(items, items, date), [items, date]);
   const openCopyDay = copyableItems.length > 0 ? () => setSheet({ name: "copyDay" }) : undefined;

@@ -1,18 +1,17 @@
 import { FlashList, type FlashListRef } from "@shopify/flash-list";
 import { useEffect, useRef, useState } from "react";
 import { StyleSheet, View } from "react-native";
-
 import { Button } from "../components/Common/Button";
 import { EmptyState } from "../components/Common/EmptyState";
 import { GradientTile } from "../components/Common/GradientTile";
 import { OptionPills } from "../components/Common/OptionPills";
 import { Screen } from "../components/Common/Screen";
 import { SearchField } from "../components/Common/SearchField";
+import { formatSeenCount } from "../components/Species/formatSeenCount";
 import { SpeciesCard } from "../components/Species/SpeciesCard";
 import { SPACING } from "../constants/layout";
-import { SPECIES_GROUP_LABELS } from "../constants/speciesGroups";
+import { SPECIES_GROUP_LABELS } from "../constants/speciesLabels";
 import { searchSpecies } from "../content/searchSpecies";
-import { SPECIES_CATALOG } from "../content/speciesCatalog";
 import { useBottomPadding } from "../hooks/Common/useBottomPadding";
 import { useSeenSpeciesIds } from "../hooks/Sightings/useSightings";
 import { useLikelySpecies } from "../hooks/Species/useLikelySpecies";
@@ -45,15 +44,7 @@ export function SpeciesListScreen({ navigation, route }: ScreenProps<"SpeciesLis
   }, [query, filter]);
 
   return (
-    <Screen
-      title="Species"
-      subtitle={
-        seenSpeciesIds.size > 0
-          ? `${seenSpeciesIds.size} of ${SPECIES_CATALOG.length} seen`
-          : `${SPECIES_CATALOG.length} to discover`
-      }
-      isScrolling={false}
-    >
+    <Screen title="Species" subtitle={formatSeenCount(seenSpeciesIds.size)} isScrolling={false}>
       <View style={styles.search}>
         <SearchField
           label="Search species"

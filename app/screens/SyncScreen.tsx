@@ -3,8 +3,9 @@ import { Screen } from "../components/Common/Screen";
 import { SectionTitle } from "../components/Common/SectionTitle";
 import { TextList } from "../components/Common/TextList";
 import { ImportSection } from "../components/Sync/ImportSection";
-import { NoVoyageToExport } from "../components/Sync/NoVoyageToExport";
 import { ShareSection } from "../components/Sync/ShareSection";
+import { NO_VOYAGE_TEXT } from "../components/Sync/syncLabels";
+import { NoVoyageCard } from "../components/Voyage/NoVoyageCard";
 import { useActiveVoyage } from "../hooks/Voyage/useActiveVoyage";
 
 const SYNC_STEPS = [
@@ -19,7 +20,7 @@ export function SyncScreen() {
     <Screen title="Sync" subtitle="Share records by file">
       <ImportSection />
       <SectionTitle icon="share" title="Export" />
-      {voyage ? <ShareSection /> : <NoVoyageToExport />}
+      {voyage ? <ShareSection /> : <NoVoyageCard {...NO_VOYAGE_TEXT} />}
       <SectionTitle icon="swap-horizontal" title="How it works" />
       <Card>
         <TextList isNumbered lines={SYNC_STEPS} />

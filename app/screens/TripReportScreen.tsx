@@ -1,6 +1,6 @@
 import { Screen } from "../components/Common/Screen";
-import { NoVoyageCard } from "../components/Guide/NoVoyageCard";
 import { VoyageReport } from "../components/Report/VoyageReport";
+import { NoVoyageCard } from "../components/Voyage/NoVoyageCard";
 import { useActiveVoyage } from "../hooks/Voyage/useActiveVoyage";
 
 export function TripReportScreen() {

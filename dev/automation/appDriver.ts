@@ -57,6 +57,8 @@ function createAppDriver(page: Page) {
 
     scrollToText: (text: string | RegExp) =>
       findText(text).evaluate((element) => element.scrollIntoView({ block: "center" })),
+    advanceClock: (durationMs: number) =>
+      page.evaluate((shiftMs) => iceblink.actions.advanceClock(shiftMs), durationMs),
     fillDisk: () => page.evaluate(() => iceblink.actions.setDiskFull(true)),
     denyPermissions: () => page.evaluate(() => iceblink.actions.setPermissionsDenied(true)),
 

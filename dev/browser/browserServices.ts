@@ -1,5 +1,5 @@
+import { fromByteArray } from "base64-js";
 import { Asset } from "expo-asset";
-
 import { expoDocumentPicker } from "../../app/device/expoDocumentPicker";
 import type {
   AssetReader,
@@ -30,9 +30,7 @@ export const localSecureStorage: SecureStorage = {
 export const browserAssetReader: AssetReader = {
   async readBase64(asset) {
     const blob = await fetchBlob(Asset.fromModule(asset).uri);
-    return btoa(
-      Array.from(new Uint8Array(await blob.arrayBuffer()), (byte) => String.fromCharCode(byte)).join(""),
-    );
+    return fromByteArray(new Uint8Array(await blob.arrayBuffer()));
   },
 };
 

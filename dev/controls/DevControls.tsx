@@ -1,6 +1,5 @@
 import { useState } from "react";
 import { Button, Pressable, StyleSheet, Switch, Text, View } from "react-native";
-
 import { STANDARD_THEME } from "../../app/constants/theme";
 import { DAY_MS, MINUTE_MS } from "../../app/constants/units";
 import { TEST_GUIDE_PIN } from "../fixtures/guidePin";
@@ -19,23 +18,23 @@ interface FaultSwitchProps {
 export function DevControls({ actions }: DevControlsProps) {
   const [isOpen, setIsOpen] = useState(false);
   const commands = [
-    { title: "Load sample voyage", run: actions.loadSampleVoyage },
-    { title: "Add duplicate sightings", run: actions.addDuplicateSightings },
-    { title: `Unlock guide (PIN ${TEST_GUIDE_PIN})`, run: actions.unlockGuideMode },
-    { title: "Advance 31 minutes", run: () => actions.advanceClock(31 * MINUTE_MS) },
-    { title: "Advance 1 day", run: () => actions.advanceClock(DAY_MS) },
+    { title: "Load sample voyage", runAction: actions.loadSampleVoyage },
+    { title: "Add duplicate sightings", runAction: actions.addDuplicateSightings },
+    { title: `Unlock guide (PIN ${TEST_GUIDE_PIN})`, runAction: actions.unlockGuideMode },
+    { title: "Advance 31 minutes", runAction: () => actions.advanceClock(31 * MINUTE_MS) },
+    { title: "Advance 1 day", runAction: () => actions.advanceClock(DAY_MS) },
   ];
 
-  function runCommand(run: () => void) {
+  function runCommand(runAction: () => void) {
     setIsOpen(false);
-    run();
+    runAction();
   }
 
   return (
     <View testID="dev-controls" style={styles.container}>
       <View style={[styles.panel, !isOpen && styles.hidden]}>
-        {commands.map(({ title, run }) => (
-          <Button key={title} title={title} color={colors.primary} onPress={() => runCommand(run)} />
+        {commands.map(({ title, runAction }) => (
+          <Button key={title} title={title} color={colors.primary} onPress={() => runCommand(runAction)} />
         ))}
         <FaultSwitch label="Deny permissions" onChange={actions.setPermissionsDenied} />
         <FaultSwitch label="Fill the disk" onChange={actions.setDiskFull} />

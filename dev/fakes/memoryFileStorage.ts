@@ -9,7 +9,7 @@ export type MemoryFileStorage = FileStorage & {
 };
 
 /** Appends in amortised constant time by doubling the capacity of the underlying buffer. */
-function concatenateBytes(head: Uint8Array, tail: Uint8Array): Uint8Array {
+function appendToBuffer(head: Uint8Array, tail: Uint8Array): Uint8Array {
   const length = head.length + tail.length;
   const hasCapacity = head.byteOffset === 0 && head.buffer.byteLength >= length;
   const bytes = new Uint8Array(hasCapacity ? head.buffer : new ArrayBuffer(length + head.length), 0, length);
@@ -50,7 +50,7 @@ export function createMemoryFileStorage(files = new Map<string, Uint8Array>()): 
     },
 
     async appendBytes(path, bytes) {
-      files.set(path, concatenateBytes(files.get(path) ?? new Uint8Array(), bytes));
+      files.set(path, appendToBuffer(files.get(path) ?? new Uint8Array(), bytes));
     },
 
     async move(sourcePath, destinationPath) {

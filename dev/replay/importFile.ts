@@ -1,7 +1,6 @@
 import { copyFileSync, mkdirSync } from "node:fs";
 import path from "node:path";
 import { fileURLToPath } from "node:url";
-
 import { ImportRefusedError, REFUSAL_TITLE } from "../../app/domain/Sync/importRefusal";
 import { UNOBSERVED_TASK } from "../../app/services/Files/taskControl";
 import { readArchive } from "../../app/services/Sync/readArchive";
@@ -10,7 +9,7 @@ import type { FileStorage } from "../../app/types/deviceServices";
 import type { ReplayDevice } from "./replayDevice";
 
 /** Like the document picker, it returns the URI of a copy, which the import consumes. */
-function copyToCache(fileStorage: FileStorage, filePath: string): string {
+function copyFileToCache(fileStorage: FileStorage, filePath: string): string {
   const uri = fileStorage.getUri("cache/picked.zip");
   mkdirSync(path.dirname(fileURLToPath(uri)), { recursive: true });
   copyFileSync(filePath, fileURLToPath(uri));
@@ -20,7 +19,11 @@ function copyToCache(fileStorage: FileStorage, filePath: string): string {
 /** Imports `filePath` with the preview's defaults, and returns whether it went into the active voyage. */
 export async function importFile({ services, stores }: ReplayDevice, filePath: string): Promise<boolean> {
   try {
-    const source = await readArchive(services, copyToCache(services.fileStorage, filePath), UNOBSERVED_TASK);
+    const source = await readArchive(
+      services,
+      copyFileToCache(services.fileStorage, filePath),
+      UNOBSERVED_TASK,
+    );
     const { applyImport, defaultOptions } = await prepareImport(services.fileStorage, stores, source);
     await applyImport(defaultOptions, UNOBSERVED_TASK);
     return stores.voyages.getState().activeVoyage?.id === defaultOptions.voyageId;

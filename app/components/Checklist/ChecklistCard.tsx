@@ -1,5 +1,4 @@
 import { StyleSheet, View } from "react-native";
-
 import { formatLandingTime, type LandingChecklist } from "../../domain/Checklist/landingChecklists";
 import { countPeople } from "../../domain/Headcount/personCounts";
 import { useAppNavigation } from "../../hooks/Common/useAppNavigation";
@@ -7,8 +6,8 @@ import type { CalendarDate } from "../../types/time";
 import { formatCount, joinParts } from "../../utils/formatText";
 import { AppText } from "../Common/AppText";
 import { Card } from "../Common/Card";
+import { Chevron } from "../Common/Chevron";
 import { Chip, type ChipProps } from "../Common/Chip";
-import { Icon } from "../Common/Icon";
 import { Row } from "../Common/Row";
 import { ChecklistProgressBar } from "./ChecklistProgressBar";
 
@@ -49,7 +48,7 @@ export function ChecklistCard({ checklist, today }: ChecklistCardProps) {
             {timeText}
           </AppText>
         </View>
-        <Icon name="chevron-forward" size={18} color="placeholder" />
+        <Chevron />
       </Row>
       {!checklist.isCompleted && <ChecklistProgressBar status={checklist} />}
       <Row gap={6} isWrapping>

@@ -1,10 +1,10 @@
 import { zodResolver } from "@hookform/resolvers/zod";
 import { useForm } from "react-hook-form";
-
 import type { ChecklistItemStatus } from "../../domain/Checklist/getRunStatus";
 import { skipFormSchema } from "../../domain/Checklist/skipForm";
 import { useActionContext } from "../../hooks/Common/useActionContext";
 import { useAsyncAction } from "../../hooks/Common/useAsyncAction";
+import { useSaveAction } from "../../hooks/Common/useSaveAction";
 import { clearChecklistItem, skipChecklistItem } from "../../stores/checklistItemActions";
 import { MAX_SKIP_REASON_LENGTH } from "../../types/checklist";
 import { AppText } from "../Common/AppText";
@@ -26,10 +26,9 @@ export function SkipReasonModal({ runId, item, onClose }: SkipReasonModalProps) 
     resolver: zodResolver(skipFormSchema),
     defaultValues: { skipReason: item.skipReason ?? "" },
   });
-  const submitForm = handleSubmit(({ skipReason }) =>
-    skipChecklistItem(context, itemKey, skipReason).then(onClose),
+  const saveAction = useSaveAction(
+    handleSubmit(({ skipReason }) => skipChecklistItem(context, itemKey, skipReason).then(onClose)),
   );
-  const saveAction = useAsyncAction(() => submitForm(), { failureToast: null });
   const removal = useAsyncAction(() => clearChecklistItem(context, itemKey).then(onClose));
 
   return (

@@ -1,6 +1,6 @@
 import type { Ref } from "react";
 import { StyleSheet, type TextInput } from "react-native";
-
+import { clamp } from "../../utils/clamp";
 import { parseWholeNumber } from "../../utils/parseWholeNumber";
 import { AppTextInput } from "./AppTextInput";
 import { FormField } from "./FormField";
@@ -19,7 +19,7 @@ interface CountFieldProps {
 
 export function CountField({ label, value, min, max, error, ref, onChange }: CountFieldProps) {
   function stepCount(step: number) {
-    onChange(String(Math.min(max, Math.max(min, (parseWholeNumber(value) ?? 0) + step))));
+    onChange(String(clamp((parseWholeNumber(value) ?? 0) + step, min, max)));
   }
 
   return (

@@ -1,12 +1,12 @@
 import { useState, type ReactNode } from "react";
 import { ScrollView, StyleSheet, useWindowDimensions, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
-
 import { RADII, SPACING } from "../../constants/layout";
 import type { Theme } from "../../constants/theme";
 import { useAppNavigation } from "../../hooks/Common/useAppNavigation";
 import { useBottomPadding } from "../../hooks/Common/useBottomPadding";
 import { useThemedStyles } from "../../hooks/Common/useThemedStyles";
+import { clamp } from "../../utils/clamp";
 import { AppText } from "./AppText";
 import { EntryAnimation } from "./EntryAnimation";
 import { IconButton } from "./IconButton";
@@ -31,7 +31,7 @@ export function DetailScreen({ title, subtitle, hero, footer, children }: Detail
   const styles = useThemedStyles(createStyles);
   const insets = useSafeAreaInsets();
   const bottomPadding = useBottomPadding();
-  const heroHeight = Math.min(320, Math.max(260, useWindowDimensions().height * 0.38));
+  const heroHeight = clamp(useWindowDimensions().height * 0.38, 260, 320);
   const [isHeroHidden, setIsHeroHidden] = useState(false);
 
   return (

@@ -1,8 +1,5 @@
 import type { ReactNode } from "react";
-import { StyleSheet, View, type ViewStyle } from "react-native";
-
-import { RADII, TOUCH_TARGETS } from "../../constants/layout";
-import type { Theme } from "../../constants/theme";
+import { StyleSheet, View } from "react-native";
 import { useVoiceOverAnnouncement } from "../../hooks/Common/useVoiceOverAnnouncement";
 import { AppText } from "./AppText";
 import { Icon } from "./Icon";
@@ -49,19 +46,6 @@ export function FormField({ label, annotation, hint, error, children }: FormFiel
       ) : null}
     </View>
   );
-}
-
-/** The frame that text inputs and picker buttons share. */
-export function getControlStyle(theme: Theme, state: { isFocused?: boolean; hasError?: boolean } = {}) {
-  const restingColor = state.isFocused ? theme.colors.primary : theme.colors.border;
-  return {
-    minHeight: TOUCH_TARGETS.field,
-    paddingHorizontal: 14,
-    borderRadius: RADII.control,
-    borderWidth: theme.borderWidth,
-    borderColor: state.hasError ? theme.colors.danger : restingColor,
-    backgroundColor: theme.colors.card,
-  } satisfies ViewStyle;
 }
 
 const styles = StyleSheet.create({

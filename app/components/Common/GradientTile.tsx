@@ -1,9 +1,9 @@
 import { LinearGradient } from "expo-linear-gradient";
-import { StyleSheet, useWindowDimensions, View } from "react-native";
-
+import { StyleSheet, View } from "react-native";
 import { RADII } from "../../constants/layout";
 import type { GradientName, Theme } from "../../constants/theme";
 import { useTheme } from "../../contexts/ThemeContext";
+import { useScaledWindowWidth } from "../../hooks/Common/useScaledWindowWidth";
 import { useThemedStyles } from "../../hooks/Common/useThemedStyles";
 import { AppText } from "./AppText";
 import { Icon, type IconName } from "./Icon";
@@ -19,7 +19,7 @@ interface GradientTileProps {
   onPress?(): void;
 }
 
-/** The window width, per unit of text scale, below which a half-width tile stacks its icon over its text. */
+/** The scaled window width below which a half-width tile stacks its icon over its text. */
 const MIN_INLINE_WIDTHS = { half: 385, statistic: 355 };
 
 export function GradientTile({
@@ -32,9 +32,9 @@ export function GradientTile({
 }: GradientTileProps) {
   const theme = useTheme();
   const styles = useThemedStyles(createStyles);
-  const { width, fontScale } = useWindowDimensions();
+  const scaledWidth = useScaledWindowWidth();
   const isWide = layout === "wide";
-  const isStacked = !isWide && width / (fontScale * theme.textScale) < MIN_INLINE_WIDTHS[layout];
+  const isStacked = !isWide && scaledWidth < MIN_INLINE_WIDTHS[layout];
   const isFilled = isWide || !theme.isOutdoor;
   const color = isFilled ? "onFill" : "text";
   const tileStyle = [styles.tile, !isWide && styles.half, isStacked && styles.stacked];

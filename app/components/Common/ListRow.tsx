@@ -1,10 +1,10 @@
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
-
 import { RADII, SPACING, TOUCH_TARGETS } from "../../constants/layout";
 import type { Tone } from "../../constants/theme";
 import { useTheme } from "../../contexts/ThemeContext";
 import { AppText } from "./AppText";
+import { Chevron } from "./Chevron";
 import { Icon, type IconName } from "./Icon";
 import { SwitchTrack } from "./SwitchTrack";
 import { Touchable } from "./Touchable";
@@ -48,7 +48,7 @@ export function ListRow({ title, subtitle, icon, tone = "primary", picture, isOn
           </AppText>
         ) : null}
       </View>
-      {isSwitch ? <SwitchTrack isOn={isOn} /> : <Icon name="chevron-forward" size={18} color="placeholder" />}
+      {isSwitch ? <SwitchTrack isOn={isOn} /> : <Chevron />}
     </Touchable>
   );
 }

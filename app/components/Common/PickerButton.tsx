@@ -1,9 +1,8 @@
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
-
 import { useTheme } from "../../contexts/ThemeContext";
 import { AppText } from "./AppText";
-import { getControlStyle } from "./FormField";
+import { getControlStyle } from "./getControlStyle";
 import { Icon } from "./Icon";
 import { IconButton } from "./IconButton";
 import { Touchable } from "./Touchable";

@@ -1,12 +1,12 @@
 import { SAVE_ERROR_MESSAGE, SAVE_ERROR_TITLE } from "../../constants/messages";
+import type { SaveAction } from "../../hooks/Common/useSaveAction";
 import { useVoiceOverAnnouncement } from "../../hooks/Common/useVoiceOverAnnouncement";
 import { Banner } from "./Banner";
 import { Button } from "./Button";
 
 interface SaveButtonProps {
   label: string;
-  /** The result of `useAsyncAction` with `failureToast: null`. */
-  action: { runAction(): void; isRunning: boolean; hasFailed: boolean };
+  action: SaveAction;
 }
 
 /** A form's main button, with the save error above it until the next attempt. */

@@ -1,11 +1,10 @@
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
-
 import { RADII, TOUCH_TARGETS } from "../../constants/layout";
 import type { Theme } from "../../constants/theme";
 import { useTheme } from "../../contexts/ThemeContext";
 import { useThemedStyles } from "../../hooks/Common/useThemedStyles";
-import { getControlStyle } from "./FormField";
+import { getControlStyle } from "./getControlStyle";
 import { Icon } from "./Icon";
 import { Row } from "./Row";
 import { Touchable } from "./Touchable";

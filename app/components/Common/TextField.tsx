@@ -1,10 +1,10 @@
 import { useState } from "react";
 import { StyleSheet } from "react-native";
-
 import { useTheme } from "../../contexts/ThemeContext";
 import { formatNumber } from "../../utils/formatText";
 import { AppTextInput, type AppTextInputProps } from "./AppTextInput";
-import { FormField, getControlStyle, type FormFieldProps } from "./FormField";
+import { FormField, type FormFieldProps } from "./FormField";
+import { getControlStyle } from "./getControlStyle";
 
 export interface TextFieldProps
   extends Omit<FormFieldProps, "children">, Omit<AppTextInputProps, "style" | "onFocus"> {

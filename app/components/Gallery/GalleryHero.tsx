@@ -3,17 +3,17 @@ import { LinearGradient } from "expo-linear-gradient";
 import { useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
-
 import { RADII, SPACING } from "../../constants/layout";
 import type { Theme } from "../../constants/theme";
 import { useTheme } from "../../contexts/ThemeContext";
 import { useAppNavigation } from "../../hooks/Common/useAppNavigation";
 import { useThemedStyles } from "../../hooks/Common/useThemedStyles";
-import { useGalleryImages } from "../../hooks/Species/useGalleryImages";
+import { useGalleryImages } from "../../hooks/Gallery/useGalleryImages";
 import { AppText } from "../Common/AppText";
 import { Icon } from "../Common/Icon";
 import { Touchable } from "../Common/Touchable";
-import { formatPageCaption, ImagePager } from "./ImagePager";
+import { formatPageCaption } from "./formatPageCaption";
+import { ImagePager } from "./ImagePager";
 import { Photo } from "./Photo";
 
 interface GalleryHeroProps {

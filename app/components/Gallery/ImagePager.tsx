@@ -1,6 +1,5 @@
 import { useState, type ReactElement } from "react";
 import { FlatList, StyleSheet, useWindowDimensions, View } from "react-native";
-
 import type { GalleryImage } from "../../types/speciesImages";
 
 interface ImagePagerProps {
@@ -30,11 +29,6 @@ export function ImagePager({ images, initialIndex = 0, renderImage, onIndexChang
       style={styles.pager}
     />
   );
-}
-
-export function formatPageCaption(images: readonly GalleryImage[], index: number): string {
-  const positionText = images.length > 1 ? ` · ${index + 1} of ${images.length}` : "";
-  return `${images[index]?.caption ?? ""}${positionText}`;
 }
 
 const styles = StyleSheet.create({

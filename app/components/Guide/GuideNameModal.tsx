@@ -1,9 +1,8 @@
 import { zodResolver } from "@hookform/resolvers/zod";
 import { useForm } from "react-hook-form";
-
 import { useStores } from "../../contexts/AppContext";
 import { guideNameFormSchema } from "../../domain/Guide/guideNameForm";
-import { useAsyncAction } from "../../hooks/Common/useAsyncAction";
+import { useSaveAction } from "../../hooks/Common/useSaveAction";
 import { useSetting } from "../../hooks/Common/useSetting";
 import { ControlledTextField } from "../Common/ControlledTextField";
 import { SaveButton } from "../Common/SaveButton";
@@ -19,11 +18,12 @@ export function GuideNameModal({ onClose }: GuideNameModalProps) {
     resolver: zodResolver(guideNameFormSchema),
     defaultValues: { guideName: useSetting("guideName") },
   });
-  const submitForm = handleSubmit(async (values) => {
-    await settings.updateSettings(values);
-    onClose();
-  });
-  const saveAction = useAsyncAction(() => submitForm(), { failureToast: null });
+  const saveAction = useSaveAction(
+    handleSubmit(async (values) => {
+      await settings.updateSettings(values);
+      onClose();
+    }),
+  );
 
   return (
     <SheetModal title="Your name" hasUnsavedInput={formState.isDirty} onClose={onClose}>

@@ -1,6 +1,5 @@
 import { View } from "react-native";
-
-import { SPECIES_REGION_LABELS } from "../../constants/speciesRegions";
+import { SPECIES_REGION_LABELS } from "../../constants/speciesLabels";
 import { useAppNavigation } from "../../hooks/Common/useAppNavigation";
 import { useLikelySpecies } from "../../hooks/Species/useLikelySpecies";
 import type { Locality } from "../../types/identification";

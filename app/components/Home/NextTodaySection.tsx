@@ -1,5 +1,4 @@
 import { StyleSheet, View } from "react-native";
-
 import { SPACING } from "../../constants/layout";
 import { useTheme } from "../../contexts/ThemeContext";
 import { formatCountdown } from "../../domain/Schedule/scheduleText";
@@ -8,8 +7,8 @@ import { selectHomeItems } from "../../domain/Schedule/selectHomeItems";
 import { hasVoyageEnded } from "../../domain/Time/calendar";
 import { useAppNavigation } from "../../hooks/Common/useAppNavigation";
 import { usePlanIssueText } from "../../hooks/Plan/usePlanIssueText";
+import { useScheduleItems } from "../../hooks/Schedule/useScheduleItems";
 import { useShipTime } from "../../hooks/Voyage/useShipTime";
-import { useRecords, useVoyageRecords } from "../../hooks/Voyage/useVoyageRecords";
 import type { Voyage } from "../../types/voyage";
 import { AppText } from "../Common/AppText";
 import { Card } from "../Common/Card";
@@ -27,7 +26,7 @@ export function NextTodaySection({ voyage }: NextTodaySectionProps) {
   const navigation = useAppNavigation();
   const { isOutdoor } = useTheme();
   const { utcOffsets, now, today } = useShipTime();
-  const scheduleItems = useRecords(useVoyageRecords().schedule);
+  const scheduleItems = useScheduleItems();
   const { date, items } = selectHomeItems(scheduleItems, utcOffsets, now);
   const issueText = usePlanIssueText(date);
   const hasPlan = scheduleItems.some((item) => item.date === today);

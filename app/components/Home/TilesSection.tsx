@@ -1,7 +1,5 @@
 import { StyleSheet, View } from "react-native";
-
 import { SPACING } from "../../constants/layout";
-import { SPECIES_CATALOG } from "../../content/speciesCatalog";
 import { formatDistance } from "../../domain/Geo/formatGeo";
 import { useAppNavigation } from "../../hooks/Common/useAppNavigation";
 import { useSetting } from "../../hooks/Common/useSetting";
@@ -9,9 +7,10 @@ import { useGuideAccess } from "../../hooks/Guide/useGuideAccess";
 import { useLandings } from "../../hooks/Journey/useLandings";
 import { useOwnSightings, useSeenSpeciesIds } from "../../hooks/Sightings/useSightings";
 import { useTrack } from "../../hooks/Tracking/useTrack";
+import { formatCount, formatNumber } from "../../utils/formatText";
 import { GradientTile } from "../Common/GradientTile";
 import { TileGrid } from "../Common/TileGrid";
-import { formatCount, formatNumber } from "../../utils/formatText";
+import { formatSeenCount } from "../Species/formatSeenCount";
 
 export function TilesSection() {
   const navigation = useAppNavigation();
@@ -29,11 +28,7 @@ export function TilesSection() {
           gradient="blue"
           icon="book"
           title="Species"
-          subtitle={
-            seenCount > 0
-              ? `${seenCount} of ${SPECIES_CATALOG.length} seen`
-              : `${SPECIES_CATALOG.length} to discover`
-          }
+          subtitle={formatSeenCount(seenCount)}
           onPress={() => navigation.navigate("SpeciesList")}
         />
         <GradientTile

@@ -1,8 +1,7 @@
 import { useState } from "react";
 import { ScrollView, StyleSheet } from "react-native";
-
 import { SPACING } from "../../constants/layout";
-import { SPECIES_REGION_LABELS } from "../../constants/speciesRegions";
+import { SPECIES_REGION_LABELS } from "../../constants/speciesLabels";
 import { getAnswerLabels, QUESTION_TEXTS } from "../../content/identificationQuestions";
 import { listQuestions } from "../../domain/Identification/questionnaire";
 import type { Questionnaire } from "../../hooks/Identify/useQuestionnaire";

@@ -17,7 +17,7 @@ const KIND_OPTIONS = SPECIES_KINDS.map((kind) => ({
 }));
 
 export function QuestionOptions({ questionnaire }: QuestionOptionsProps) {
-  const { step, answers, answerAndAdvance, dispatchAction } = questionnaire;
+  const { step, answers, submitAnswers, dispatchAction } = questionnaire;
 
   if (step === "colors") {
     return (
@@ -32,7 +32,7 @@ export function QuestionOptions({ questionnaire }: QuestionOptionsProps) {
       <PictureOptions
         options={KIND_OPTIONS}
         selectedValue={answers.kind}
-        onSelect={(kind) => answerAndAdvance({ kind })}
+        onSelect={(kind) => submitAnswers({ kind })}
       />
     );
   }
@@ -41,7 +41,7 @@ export function QuestionOptions({ questionnaire }: QuestionOptionsProps) {
       <SizeOptions
         kind={answers.kind}
         selectedSize={answers.size}
-        onSelect={(size) => answerAndAdvance({ size })}
+        onSelect={(size) => submitAnswers({ size })}
       />
     );
   }
@@ -50,7 +50,7 @@ export function QuestionOptions({ questionnaire }: QuestionOptionsProps) {
     <PictureOptions
       options={features.map((option) => ({ ...option, ...FEATURE_EXAMPLES[option.value] }))}
       selectedValue={answers.feature}
-      onSelect={(feature) => answerAndAdvance({ feature })}
+      onSelect={(feature) => submitAnswers({ feature })}
     />
   );
 }

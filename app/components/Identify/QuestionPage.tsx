@@ -1,6 +1,5 @@
 import { useEffect } from "react";
 import { AccessibilityInfo, StyleSheet, View } from "react-native";
-
 import { QUESTION_TEXTS } from "../../content/identificationQuestions";
 import { listQuestions, QUESTION_IDS } from "../../domain/Identification/questionnaire";
 import type { Questionnaire } from "../../hooks/Identify/useQuestionnaire";
@@ -20,7 +19,7 @@ interface QuestionPageProps {
 }
 
 export function QuestionPage({ questionId, questionnaire, matches }: QuestionPageProps) {
-  const { answers, answerAndAdvance, dispatchAction } = questionnaire;
+  const { answers, submitAnswers, dispatchAction } = questionnaire;
   const { title, hint } = QUESTION_TEXTS[questionId];
   const questionIds = questionId === "kind" ? QUESTION_IDS : listQuestions(answers);
   const questionNumber = questionIds.indexOf(questionId) + 1;
@@ -39,14 +38,14 @@ export function QuestionPage({ questionId, questionnaire, matches }: QuestionPag
           <Button
             label="Not sure"
             variant="neutral"
-            onPress={() => answerAndAdvance({ [questionId]: undefined })}
+            onPress={() => submitAnswers({ [questionId]: undefined })}
             style={styles.fill}
           />
           {questionId === "colors" && (
             <Button
               label="Next"
               isDisabled={!answers.colors?.length}
-              onPress={() => answerAndAdvance({ colors: answers.colors })}
+              onPress={() => submitAnswers({ colors: answers.colors })}
               style={styles.fill}
             />
           )}

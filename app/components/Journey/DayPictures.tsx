@@ -1,10 +1,9 @@
 import { StyleSheet } from "react-native";
-
 import { getSightingName } from "../../content/speciesCatalog";
 import { useServices } from "../../contexts/AppContext";
 import type { JourneyDay } from "../../domain/Journey/buildJourney";
 import { useAppNavigation } from "../../hooks/Common/useAppNavigation";
-import { getVoyagePath } from "../../services/Storage/storagePaths";
+import { getPhotoUri } from "../../services/Photos/photoFiles";
 import type { Sighting } from "../../types/sighting";
 import { formatNumber } from "../../utils/formatText";
 import { Photo } from "../Gallery/Photo";
@@ -23,7 +22,7 @@ export function DayPictures({ day: { date, sightings, tally }, onListSightings }
 
   const photos = sightings.flatMap((sighting) =>
     sighting.photos.map((photoName, initialIndex): GridPicture => {
-      const uri = fileStorage.getUri(getVoyagePath(sighting.voyageId, photoName));
+      const uri = getPhotoUri(fileStorage, sighting.voyageId, photoName);
       return {
         key: photoName,
         label: `Photo of ${getSightingName(sighting)}`,

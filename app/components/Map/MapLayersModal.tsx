@@ -1,7 +1,5 @@
-import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import Svg, { Path } from "react-native-svg";
-
 import { useTheme } from "../../contexts/ThemeContext";
 import type { MapLayerVisibility } from "../../types/map";
 import { AppText } from "../Common/AppText";
@@ -31,13 +29,13 @@ export function MapLayersModal({ visibility, onChange, onClose }: MapLayersModal
       />
     </Svg>
   );
-  const legend: [string, ReactNode][] = Object.entries({
+  const symbolsByMeaning = {
     "The ship": <MapMarker kind="ship" />,
     "Recorded track": renderLine(),
     "Estimated across a gap": renderLine("2.5 6"),
     "Landing site": <MapMarker kind="site" />,
     "Visited on this voyage": <MapMarker kind="visitedSite" />,
-  });
+  };
 
   return (
     <SheetModal title="Layers and key" onClose={onClose}>
@@ -57,7 +55,7 @@ export function MapLayersModal({ visibility, onChange, onClose }: MapLayersModal
         />
       </ListCard>
       <View>
-        {legend.map(([meaning, symbol]) => (
+        {Object.entries(symbolsByMeaning).map(([meaning, symbol]) => (
           <Row key={meaning} gap={10} style={styles.legendRow}>
             {symbol}
             <AppText variant="secondary" style={styles.meaning}>

@@ -1,8 +1,8 @@
 import { StyleSheet, useWindowDimensions, View } from "react-native";
 import { useStore } from "zustand";
 import { SPACING } from "../../constants/layout";
-import { useTheme } from "../../contexts/ThemeContext";
 import { countAnimals } from "../../domain/Sightings/selectSightings";
+import { useScaledWindowWidth } from "../../hooks/Common/useScaledWindowWidth";
 import { useQuickLogSpecies } from "../../hooks/QuickLog/useQuickLogSpecies";
 import type { QuickLogStore } from "../../stores/createQuickLogStore";
 import type { Sighting } from "../../types/sighting";
@@ -16,15 +16,15 @@ interface QuickLogGridProps {
 }
 
 const TILE_GAP = 10;
-/** The window width, per unit of text scale, below which a long word no longer fits a third of a row. */
+/** The scaled window width below which a long word no longer fits a third of a row. */
 const MIN_THREE_COLUMN_WIDTH = 325;
 
 export function QuickLogGrid({ quickLog, todaySightings, onOpenCount }: QuickLogGridProps) {
   const tileSpecies = useQuickLogSpecies();
   const { undoableSightings, unsavedSightings } = useStore(quickLog);
-  const { textScale } = useTheme();
-  const { width, fontScale } = useWindowDimensions();
-  const columnCount = width / (fontScale * textScale) < MIN_THREE_COLUMN_WIDTH ? 2 : 3;
+  const scaledWidth = useScaledWindowWidth();
+  const { width } = useWindowDimensions();
+  const columnCount = scaledWidth < MIN_THREE_COLUMN_WIDTH ? 2 : 3;
   const tileWidth = Math.floor((width - 2 * SPACING.gutter - (columnCount - 1) * TILE_GAP) / columnCount);
   const sightingsBySpeciesId = groupByKey(todaySightings, ({ speciesId }) => speciesId);
 

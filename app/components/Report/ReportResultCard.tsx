@@ -1,10 +1,10 @@
 import { LinearGradient } from "expo-linear-gradient";
-import { StyleSheet, useWindowDimensions, View } from "react-native";
-
+import { StyleSheet, View } from "react-native";
 import { SPACING } from "../../constants/layout";
 import { useTheme } from "../../contexts/ThemeContext";
 import { formatGenerationTime, listKeyFigures } from "../../domain/Report/describeReport";
 import { formatDateRange } from "../../domain/Time/formatTime";
+import { useScaledWindowWidth } from "../../hooks/Common/useScaledWindowWidth";
 import { useSetting } from "../../hooks/Common/useSetting";
 import type { ReportModel } from "../../types/reportModel";
 import { joinParts } from "../../utils/formatText";
@@ -15,14 +15,14 @@ interface ReportResultCardProps {
   report: ReportModel;
 }
 
-/** The window width, per unit of text scale, below which the figures take two columns instead of three. */
+/** The scaled window width below which the figures take two columns instead of three. */
 const MIN_THREE_COLUMN_WIDTH = 350;
 
 export function ReportResultCard({ report }: ReportResultCardProps) {
   const theme = useTheme();
   const units = useSetting("units");
-  const { width, fontScale } = useWindowDimensions();
-  const figureWidth = width / (fontScale * theme.textScale) < MIN_THREE_COLUMN_WIDTH ? "50%" : "33.3%";
+  const scaledWidth = useScaledWindowWidth();
+  const figureWidth = scaledWidth < MIN_THREE_COLUMN_WIDTH ? "50%" : "33.3%";
 
   return (
     <Card isFlush>

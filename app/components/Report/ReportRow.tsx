@@ -1,10 +1,9 @@
 import type { ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
-
 import { SPACING, TOUCH_TARGETS } from "../../constants/layout";
 import { joinParts } from "../../utils/formatText";
 import { AppText } from "../Common/AppText";
-import { Icon } from "../Common/Icon";
+import { Chevron } from "../Common/Chevron";
 import { Touchable } from "../Common/Touchable";
 
 interface ReportRowProps {
@@ -58,7 +57,7 @@ export function ReportRow({
   return onPress ? (
     <Touchable {...rowProps} onPress={onPress}>
       {content}
-      <Icon name="chevron-forward" size={18} color="placeholder" />
+      <Chevron />
     </Touchable>
   ) : (
     <View accessible {...rowProps}>

@@ -2,7 +2,7 @@ import { useState } from "react";
 import { useServices } from "../../contexts/AppContext";
 import { selectDayItems } from "../../domain/Schedule/scheduleOrder";
 import { formatShortDate } from "../../domain/Time/formatTime";
-import { useAsyncAction } from "../../hooks/Common/useAsyncAction";
+import { useSaveAction } from "../../hooks/Common/useSaveAction";
 import { useVoyageRecords } from "../../hooks/Voyage/useVoyageRecords";
 import { copyScheduleItems } from "../../stores/scheduleActions";
 import type { ScheduleItem } from "../../types/schedule";
@@ -11,11 +11,11 @@ import { formatCount } from "../../utils/formatText";
 import { AppText } from "../Common/AppText";
 import { Button } from "../Common/Button";
 import { FormField } from "../Common/FormField";
+import { FormSheet } from "../Common/FormSheet";
 import { ListCard } from "../Common/ListCard";
 import { ListRow } from "../Common/ListRow";
 import { SaveButton } from "../Common/SaveButton";
 import { Stepper } from "../Common/Stepper";
-import { FormSheet } from "./FormSheet";
 
 interface CopyDayModalProps {
   /** The day that receives the copies. */
@@ -39,7 +39,7 @@ export function CopyDayModal({ date, copyableItems, onClose }: CopyDayModalProps
     await copyScheduleItems(records, selectedItems, date, cryptoProvider.createUuid);
     onClose();
   }
-  const copyAction = useAsyncAction(copyItems, { failureToast: null });
+  const copyAction = useSaveAction(copyItems);
 
   return (
     <FormSheet

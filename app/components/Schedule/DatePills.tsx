@@ -1,12 +1,11 @@
 import { useMemo, useRef } from "react";
 import { ScrollView, StyleSheet, useWindowDimensions, View } from "react-native";
-
 import { RADII, SPACING, TOUCH_TARGETS } from "../../constants/layout";
 import type { Theme } from "../../constants/theme";
 import { listScheduleDates } from "../../domain/Schedule/listScheduleDates";
 import { formatDate } from "../../domain/Time/formatTime";
 import { useThemedStyles } from "../../hooks/Common/useThemedStyles";
-import { useRecords, useVoyageRecords } from "../../hooks/Voyage/useVoyageRecords";
+import { useScheduleItems } from "../../hooks/Schedule/useScheduleItems";
 import type { CalendarDate } from "../../types/time";
 import type { Voyage } from "../../types/voyage";
 import { AppText } from "../Common/AppText";
@@ -24,7 +23,7 @@ export function DatePills({ voyage, today, value, onChange }: DatePillsProps) {
   const styles = useThemedStyles(createStyles);
   const windowWidth = useWindowDimensions().width;
   const scrollRef = useRef<ScrollView>(null);
-  const items = useRecords(useVoyageRecords().schedule);
+  const items = useScheduleItems();
   const itemDates = useMemo(() => items.map(({ date }) => date), [items]);
   const dates = useMemo(
     () => listScheduleDates(voyage, today, [...itemDates, today, value]),

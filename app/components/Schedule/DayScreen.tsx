@@ -3,7 +3,7 @@ import { formatDayHeading, SHORT_DATE_PATTERN } from "../../domain/Time/formatTi
 import { useActiveVoyage } from "../../hooks/Voyage/useActiveVoyage";
 import type { CalendarDate } from "../../types/time";
 import { Screen } from "../Common/Screen";
-import { NoVoyageCard } from "../Guide/NoVoyageCard";
+import { NoVoyageCard } from "../Voyage/NoVoyageCard";
 import { DatePills } from "./DatePills";
 
 interface DayScreenProps {

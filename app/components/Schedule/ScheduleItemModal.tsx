@@ -3,10 +3,10 @@ import { formatShortDate } from "../../domain/Time/formatTime";
 import { useScheduleItemForm } from "../../hooks/Schedule/useScheduleItemForm";
 import type { ScheduleItem } from "../../types/schedule";
 import type { CalendarDate } from "../../types/time";
+import { FormSheet } from "../Common/FormSheet";
 import { SaveButton } from "../Common/SaveButton";
 import { SitePickerModal } from "../Sites/SitePickerModal";
 import { DeleteItemButton } from "./DeleteItemButton";
-import { FormSheet } from "./FormSheet";
 import { ScheduleItemFields } from "./ScheduleItemFields";
 import { StatusFields } from "./StatusFields";
 

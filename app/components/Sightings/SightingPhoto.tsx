@@ -2,7 +2,7 @@ import { RADII } from "../../constants/layout";
 import { useServices } from "../../contexts/AppContext";
 import { useTheme } from "../../contexts/ThemeContext";
 import { useVoyageRecords } from "../../hooks/Voyage/useVoyageRecords";
-import { getVoyagePath } from "../../services/Storage/storagePaths";
+import { getPhotoUri } from "../../services/Photos/photoFiles";
 import { Photo } from "../Gallery/Photo";
 
 interface SightingPhotoProps {
@@ -15,7 +15,7 @@ interface SightingPhotoProps {
 export function SightingPhoto({ photoName, size, isRound }: SightingPhotoProps) {
   const { fileStorage } = useServices();
   const { outline } = useTheme();
-  const uri = fileStorage.getUri(getVoyagePath(useVoyageRecords().voyageId, photoName));
+  const uri = getPhotoUri(fileStorage, useVoyageRecords().voyageId, photoName);
   return (
     <Photo
       isSmall

@@ -8,7 +8,7 @@ import { useUtcOffsets } from "../../hooks/Voyage/useShipTime";
 import type { Sighting } from "../../types/sighting";
 import { formatCount, formatNumber, joinParts } from "../../utils/formatText";
 import { AppText } from "../Common/AppText";
-import { Icon } from "../Common/Icon";
+import { Chevron } from "../Common/Chevron";
 import { Touchable } from "../Common/Touchable";
 import { SightingThumbnail } from "./SightingThumbnail";
 
@@ -49,7 +49,7 @@ export function SightingSummary({ sighting, isStandalone, onPress }: SightingSum
           {details}
         </AppText>
       </View>
-      {isStandalone && <Icon name="chevron-forward" size={18} color="placeholder" />}
+      {isStandalone && <Chevron />}
     </Touchable>
   );
 }

@@ -1,13 +1,9 @@
-import { FlashList } from "@shopify/flash-list";
 import { useState } from "react";
-import { StyleSheet, View } from "react-native";
-
 import { SPACING } from "../../constants/layout";
-import { useBottomPadding } from "../../hooks/Common/useBottomPadding";
 import { useSiteSearch } from "../../hooks/Sites/useSiteSearch";
 import type { LandingSite } from "../../types/landingSite";
-import { AppText } from "../Common/AppText";
 import { SearchField } from "../Common/SearchField";
+import { SearchList } from "../Common/SearchList";
 import { SheetModal } from "../Common/SheetModal";
 import { SiteRow } from "./SiteRow";
 
@@ -26,33 +22,18 @@ export function SitePickerModal({ onSelect, onClose }: SitePickerModalProps) {
 }
 
 function SitePickerList({ onSelect }: Pick<SitePickerModalProps, "onSelect">) {
-  const bottomPadding = useBottomPadding();
   const [query, setQuery] = useState("");
   const { matches } = useSiteSearch(query);
   return (
-    <>
-      <View style={styles.search}>
+    <SearchList
+      searchField={
         <SearchField label="Search sites" placeholder="Site name" value={query} onChangeText={setQuery} />
-      </View>
-      <FlashList
-        data={matches}
-        keyExtractor={({ site }) => site.id}
-        keyboardShouldPersistTaps="handled"
-        maintainVisibleContentPosition={{ disabled: true }}
-        contentContainerStyle={[styles.list, bottomPadding]}
-        ListEmptyComponent={
-          <AppText color="textSecondary" align="center" style={styles.emptyText}>
-            No sites match. You can add a site under Landing Sites.
-          </AppText>
-        }
-        renderItem={({ item }) => <SiteRow {...item} onPress={() => onSelect(item.site)} />}
-      />
-    </>
+      }
+      data={matches}
+      keyExtractor={({ site }) => site.id}
+      paddingHorizontal={SPACING.gutter - SPACING.gap}
+      emptyText="No sites match. You can add a site under Landing Sites."
+      renderItem={({ item }) => <SiteRow {...item} onPress={() => onSelect(item.site)} />}
+    />
   );
 }
-
-const styles = StyleSheet.create({
-  search: { paddingHorizontal: SPACING.gutter, paddingBottom: 8 },
-  list: { paddingHorizontal: SPACING.gutter - SPACING.gap },
-  emptyText: { padding: 32 },
-});

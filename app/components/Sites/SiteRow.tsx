@@ -1,5 +1,4 @@
 import { StyleSheet, View } from "react-native";
-
 import { RADII, SPACING, TOUCH_TARGETS } from "../../constants/layout";
 import { useTheme } from "../../contexts/ThemeContext";
 import { formatDistance } from "../../domain/Geo/formatGeo";
@@ -7,7 +6,7 @@ import type { SiteMatch } from "../../domain/Sites/createSiteSearch";
 import { useSetting } from "../../hooks/Common/useSetting";
 import { joinParts } from "../../utils/formatText";
 import { AppText } from "../Common/AppText";
-import { Icon } from "../Common/Icon";
+import { Chevron } from "../Common/Chevron";
 import { Touchable } from "../Common/Touchable";
 import { MapExcerpt } from "../Map/MapExcerpt";
 
@@ -47,7 +46,7 @@ export function SiteRow({ site, distanceM, isSuggested, onPress }: SiteRowProps)
           {details}
         </AppText>
       </View>
-      <Icon name="chevron-forward" size={18} color="placeholder" />
+      <Chevron />
     </Touchable>
   );
 }

@@ -1,8 +1,7 @@
 import { memo } from "react";
 import { StyleSheet, View, type StyleProp, type ViewStyle } from "react-native";
-
 import { RADII, SPACING } from "../../constants/layout";
-import { SPECIES_GROUP_LABELS } from "../../constants/speciesGroups";
+import { SPECIES_GROUP_LABELS } from "../../constants/speciesLabels";
 import type { Theme } from "../../constants/theme";
 import { useAppNavigation } from "../../hooks/Common/useAppNavigation";
 import { useThemedStyles } from "../../hooks/Common/useThemedStyles";

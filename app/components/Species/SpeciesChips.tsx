@@ -1,4 +1,4 @@
-import { SPECIES_GROUP_LABELS } from "../../constants/speciesGroups";
+import { SPECIES_GROUP_LABELS } from "../../constants/speciesLabels";
 import type { Tone } from "../../constants/theme";
 import { useLikelySpecies } from "../../hooks/Species/useLikelySpecies";
 import type { Species } from "../../types/species";

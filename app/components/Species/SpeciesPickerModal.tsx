@@ -1,13 +1,8 @@
-import { FlashList } from "@shopify/flash-list";
 import { useState } from "react";
-import { StyleSheet, View } from "react-native";
-
-import { SPACING } from "../../constants/layout";
 import { searchSpecies } from "../../content/searchSpecies";
-import { useBottomPadding } from "../../hooks/Common/useBottomPadding";
-import { AppText } from "../Common/AppText";
 import { ListRow } from "../Common/ListRow";
 import { SearchField } from "../Common/SearchField";
+import { SearchList } from "../Common/SearchList";
 import { SheetModal } from "../Common/SheetModal";
 import { SpeciesThumbnail } from "./SpeciesThumbnail";
 
@@ -29,53 +24,38 @@ export function SpeciesPickerModal({ onClose, ...listProps }: SpeciesPickerModal
 }
 
 function SpeciesPickerList({ onSelect, onSelectUnknown }: Omit<SpeciesPickerModalProps, "onClose">) {
-  const bottomPadding = useBottomPadding();
   const [query, setQuery] = useState("");
   return (
-    <>
-      <View style={styles.search}>
+    <SearchList
+      searchField={
         <SearchField
           label="Search species"
           placeholder="Common or scientific name"
           value={query}
           onChangeText={setQuery}
         />
-      </View>
-      <FlashList
-        data={searchSpecies(query)}
-        keyExtractor={(species) => species.id}
-        keyboardShouldPersistTaps="handled"
-        maintainVisibleContentPosition={{ disabled: true }}
-        contentContainerStyle={bottomPadding}
-        ListHeaderComponent={
-          onSelectUnknown && (
-            <ListRow
-              title="Unknown"
-              subtitle="Describe it in your own words"
-              picture={<SpeciesThumbnail speciesId={undefined} size={THUMBNAIL_SIZE} />}
-              onPress={() => onSelectUnknown(query.trim())}
-            />
-          )
-        }
-        ListEmptyComponent={
-          <AppText color="textSecondary" align="center" style={styles.emptyText}>
-            No species match
-          </AppText>
-        }
-        renderItem={({ item }) => (
+      }
+      data={searchSpecies(query)}
+      keyExtractor={(species) => species.id}
+      ListHeaderComponent={
+        onSelectUnknown && (
           <ListRow
-            title={item.commonName}
-            subtitle={item.scientificName}
-            picture={<SpeciesThumbnail speciesId={item.id} size={THUMBNAIL_SIZE} />}
-            onPress={() => onSelect(item.id)}
+            title="Unknown"
+            subtitle="Describe it in your own words"
+            picture={<SpeciesThumbnail speciesId={undefined} size={THUMBNAIL_SIZE} />}
+            onPress={() => onSelectUnknown(query.trim())}
           />
-        )}
-      />
-    </>
+        )
+      }
+      emptyText="No species match"
+      renderItem={({ item }) => (
+        <ListRow
+          title={item.commonName}
+          subtitle={item.scientificName}
+          picture={<SpeciesThumbnail speciesId={item.id} size={THUMBNAIL_SIZE} />}
+          onPress={() => onSelect(item.id)}
+        />
+      )}
+    />
   );
 }
-
-const styles = StyleSheet.create({
-  search: { paddingHorizontal: SPACING.gutter, paddingBottom: 8 },
-  emptyText: { padding: 32 },
-});

@@ -33,3 +33,8 @@ export const KIND_LABELS: Record<SyncKind, { name: string; description: string }
       "Your whole journey, diary and photos included. Keep it as a backup, or import it under Sync on a new phone.",
   },
 };
+
+export const NO_VOYAGE_TEXT = {
+  title: "Nothing to export yet",
+  message: "Start a voyage, or import your guide's file to join theirs.",
+};

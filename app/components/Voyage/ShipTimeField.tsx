@@ -2,6 +2,7 @@ import { formatUtcOffset } from "../../domain/Time/formatTime";
 import { toShipTime } from "../../domain/Time/shipTime";
 import { useNow } from "../../hooks/Common/useNow";
 import { MAX_OFFSET_MINUTES, MIN_OFFSET_MINUTES } from "../../types/time";
+import { clamp } from "../../utils/clamp";
 import { AppText } from "../Common/AppText";
 import { FormField } from "../Common/FormField";
 import { Stepper } from "../Common/Stepper";
@@ -18,7 +19,7 @@ export function ShipTimeField({ offsetMinutes, onChange }: ShipTimeFieldProps) {
 
   function stepOffset(direction: number) {
     const nextOffset = (Math.round(offsetMinutes / STEP_MINUTES) + direction) * STEP_MINUTES;
-    onChange(Math.min(MAX_OFFSET_MINUTES, Math.max(MIN_OFFSET_MINUTES, nextOffset)));
+    onChange(clamp(nextOffset, MIN_OFFSET_MINUTES, MAX_OFFSET_MINUTES));
   }
 
   return (

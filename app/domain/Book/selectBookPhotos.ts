@@ -20,7 +20,7 @@ export function listDayPhotos({ date, sightings }: JourneyDay): BookPhoto[] {
     .flatMap((sighting) => sighting.photos.map((photoName) => ({ date, photoName, sighting })));
 }
 
-function sampleEvenly<Item>(items: readonly Item[], maxCount: number): Item[] {
+function sampleItemsEvenly<Item>(items: readonly Item[], maxCount: number): Item[] {
   const step = Math.max(1, items.length / maxCount);
   const indexes = new Set(Array.from({ length: maxCount }, (_, index) => Math.floor(index * step)));
   return items.filter((_, index) => indexes.has(index));
@@ -43,7 +43,7 @@ export function selectBookPhotos(
   const dailyLimit = getDailyPhotoLimit(days);
   const photos = days.flatMap((day) => {
     const storedPhotos = listDayPhotos(day).filter(({ photoName }) => storedPhotoNames.has(photoName));
-    return sampleEvenly(storedPhotos, dailyLimit);
+    return sampleItemsEvenly(storedPhotos, dailyLimit);
   });
-  return sampleEvenly(photos, MAX_BOOK_PHOTO_COUNT);
+  return sampleItemsEvenly(photos, MAX_BOOK_PHOTO_COUNT);
 }

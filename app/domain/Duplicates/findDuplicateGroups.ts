@@ -38,7 +38,7 @@ function isPossibleDuplicate(first: Sighting, second: Sighting): boolean {
 }
 
 /** Every pair must match, so that a group neither chains along the route nor merges one phone's own taps. */
-function canJoin(members: readonly Sighting[], encounter: readonly Sighting[]): boolean {
+function canJoinEncounter(members: readonly Sighting[], encounter: readonly Sighting[]): boolean {
   return members.every((member) => encounter.every((sighting) => isPossibleDuplicate(member, sighting)));
 }
 
@@ -46,7 +46,7 @@ function canJoin(members: readonly Sighting[], encounter: readonly Sighting[]): 
 function findMatch(candidates: readonly Candidate[], encounter: readonly Sighting[]): Candidate | undefined {
   const { count } = selectCountedSighting(encounter);
   const matches = candidates.filter(({ encounters }) =>
-    encounters.every((other) => canJoin(other, encounter)),
+    encounters.every((other) => canJoinEncounter(other, encounter)),
   );
   const hasSameCount = (other: Sighting[]) => selectCountedSighting(other).count === count;
   return matches.find(({ encounters }) => encounters.some(hasSameCount)) ?? matches.at(-1);

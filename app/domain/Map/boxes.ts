@@ -8,7 +8,7 @@ export function createSquare(center: ScreenPoint, side: number): Rectangle {
   return { x: center.x - side / 2, y: center.y - side / 2, width: side, height: side };
 }
 
-export function overlapsAny(box: Rectangle, others: readonly Rectangle[]): boolean {
+export function overlapsAnyBox(box: Rectangle, others: readonly Rectangle[]): boolean {
   return others.some(
     ({ x, y, width, height }) =>
       box.x < x + width && x < box.x + box.width && box.y < y + height && y < box.y + box.height,

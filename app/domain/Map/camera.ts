@@ -103,7 +103,7 @@ export function fitCamera(
   const center = getBoundsCenter(bounds);
   const innerWidth = Math.max(size.width - padding.left - padding.right, size.width / 4);
   const innerHeight = Math.max(size.height - padding.top - padding.bottom, size.height / 4);
-  const fitAtParallel = (lat: number) => {
+  const fitCameraAtParallel = (lat: number) => {
     const pixelsPerDegree = Math.min(
       innerWidth / ((bounds.east - bounds.west) * getPixelsPerDegree({ lat, zoom: 0 }).x),
       innerHeight / (bounds.north - bounds.south),
@@ -116,7 +116,7 @@ export function fitCamera(
     return centerCamera(center, zoom, padding);
   };
   // Uneven padding moves the standard parallel, so the first result only estimates it.
-  return fitAtParallel(fitAtParallel(center.lat).lat);
+  return fitCameraAtParallel(fitCameraAtParallel(center.lat).lat);
 }
 
 /** Rounds the centre to about a pixel, so that a position that barely moves causes no new drawing. */

@@ -1,6 +1,6 @@
 import type { MapSite, Rectangle, ScreenPoint, Viewport } from "../../types/map";
 import type { Coordinates } from "../../types/position";
-import { moveBox, overlapsAny } from "./boxes";
+import { moveBox, overlapsAnyBox } from "./boxes";
 import { buildGraticule } from "./buildGraticule";
 import type { PinIndex } from "./createPinIndex";
 import { estimateLabelSize, getSiteBoxes, layOutSites } from "./layOutSites";
@@ -39,7 +39,7 @@ export function layOutOverlays(viewport: Viewport, { sites, pinIndex, fontSize, 
 
   function addGraticuleLabel(text: string, position: Partial<Coordinates>, origin: ScreenPoint) {
     const box = { x: EDGE_MARGIN, y: 1, ...estimateLabelSize(text, fontSize) };
-    if (overlapsAny(moveBox(box, origin), occupiedBoxes)) return;
+    if (overlapsAnyBox(moveBox(box, origin), occupiedBoxes)) return;
     occupiedBoxes.push(moveBox(box, origin));
     graticuleLabels.push({ text, position, box });
   }

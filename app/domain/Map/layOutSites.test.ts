@@ -1,5 +1,5 @@
 import landingSites from "../../content/landingSites.json";
-import { moveBox, overlapsAny } from "./boxes";
+import { moveBox, overlapsAnyBox } from "./boxes";
 import { layOutSites } from "./layOutSites";
 
 const VIEWPORT = { lat: -64.8, lon: -63, zoom: 8, width: 390, height: 700 };
@@ -13,7 +13,7 @@ it.each([5, 6, 7, 8, 9])("overlaps no two labels at zoom %d", (zoom) => {
   );
 
   expect(boxes.length).toBeGreaterThan(3);
-  expect(boxes.filter((box, index) => overlapsAny(box, boxes.slice(index + 1)))).toEqual([]);
+  expect(boxes.filter((box, index) => overlapsAnyBox(box, boxes.slice(index + 1)))).toEqual([]);
 });
 
 it("draws the first of two sites on one spot", () => {

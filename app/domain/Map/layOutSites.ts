@@ -1,5 +1,5 @@
 import type { MapSite, Rectangle, ScreenPoint, Size, Viewport } from "../../types/map";
-import { createSquare, moveBox, overlapsAny } from "./boxes";
+import { createSquare, moveBox, overlapsAnyBox } from "./boxes";
 import { containsPoint, projectPosition } from "./projection";
 
 export const LABEL_FONT_SIZE = 11.5;
@@ -77,14 +77,14 @@ export function layOutSites(
 ): SiteLayout[] {
   const layouts: SiteLayout[] = [];
   const siteBoxes: Rectangle[] = [];
-  const isFree = (box: Rectangle) =>
-    containsBox(viewport, box) && !overlapsAny(box, siteBoxes) && !overlapsAny(box, obstacles);
+  const isBoxFree = (box: Rectangle) =>
+    containsBox(viewport, box) && !overlapsAnyBox(box, siteBoxes) && !overlapsAnyBox(box, obstacles);
 
   for (const site of sites) {
     const point = projectPosition(viewport, site);
     if (!containsPoint(viewport, point)) continue;
-    if (overlapsAny(createSquare(point, MARKER_CLEARANCE), siteBoxes)) continue;
-    const label = listLabelCandidates(site.name, fontSize).find(({ box }) => isFree(moveBox(box, point)));
+    if (overlapsAnyBox(createSquare(point, MARKER_CLEARANCE), siteBoxes)) continue;
+    const label = listLabelCandidates(site.name, fontSize).find(({ box }) => isBoxFree(moveBox(box, point)));
     layouts.push({ site, point, label });
     siteBoxes.push(...getSiteBoxes({ site, point, label }));
   }

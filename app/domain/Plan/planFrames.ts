@@ -1,11 +1,10 @@
 import { str as computeCrc32 } from "crc-32";
 import { deflateSync, inflateSync, strFromU8, strToU8 } from "fflate";
 import { base32 } from "rfc4648";
-
 import type { SyncPayload } from "../../types/sync";
 import { calendarDateSchema, type CalendarDate } from "../../types/time";
 import { ImportRefusedError } from "../Sync/importRefusal";
-import { parseOrRefuse, parseSyncPayload } from "../Sync/validatePayload";
+import { parseImportData, parseSyncPayload } from "../Sync/validatePayload";
 
 export interface DayPlan {
   date: CalendarDate;
@@ -79,7 +78,7 @@ function inflateJson(data: string): unknown {
 export function decodePlan(frames: readonly PlanFrame[]): DayPlan {
   const orderedFrames = [...frames].sort((first, second) => first.number - second.number);
   const data = orderedFrames.map((frame) => frame.data).join("");
-  const date = parseOrRefuse(calendarDateSchema, frames[0]?.date, "damaged");
+  const date = parseImportData(calendarDateSchema, frames[0]?.date, "damaged");
   if (computeChecksum(date, data) !== frames[0]?.checksum)
     throw new ImportRefusedError("damaged", "checksum does not match the frames' data");
   const payload = parseSyncPayload(inflateJson(data));

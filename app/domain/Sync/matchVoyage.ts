@@ -17,7 +17,7 @@ export function getKnownIds({ id, linkedVoyageIds }: Voyage): string[] {
 export function findMatchingVoyage(voyages: readonly Voyage[], incoming: Voyage): Voyage | undefined {
   const incomingIds = new Set(getKnownIds(incoming));
   const linkedVoyages = voyages.filter((voyage) => getKnownIds(voyage).some((id) => incomingIds.has(id)));
-  const startsClose = (voyage: Voyage) => haveCloseStartDates(voyage, incoming);
+  const hasCloseStartDate = (voyage: Voyage) => haveCloseStartDates(voyage, incoming);
   // A traveller who stays on board can link two consecutive voyages.
-  return linkedVoyages.find(startsClose) ?? linkedVoyages[0] ?? voyages.find(startsClose);
+  return linkedVoyages.find(hasCloseStartDate) ?? linkedVoyages[0] ?? voyages.find(hasCloseStartDate);
 }

@@ -1,5 +1,4 @@
 import { z } from "zod";
-
 import { MAX_RECORD_COUNT } from "../../constants/syncLimits";
 import type { ChecklistEntry, ChecklistRun } from "../../types/checklist";
 import { RECORD_TYPES, SYNC_FORMAT_VERSION, syncPayloadSchema, type SyncPayload } from "../../types/sync";
@@ -9,7 +8,11 @@ import { ALLOWED_RECORD_TYPES, countEntries } from "./syncRecords";
 
 const versionedSchema = z.object({ formatVersion: z.int().positive() });
 
-export function parseOrRefuse<Value>(schema: z.ZodType<Value>, data: unknown, reason: RefusalReason): Value {
+export function parseImportData<Value>(
+  schema: z.ZodType<Value>,
+  data: unknown,
+  reason: RefusalReason,
+): Value {
   const result = schema.safeParse(data);
   if (!result.success) throw new ImportRefusedError(reason, z.prettifyError(result.error));
   return result.data;
@@ -17,7 +20,7 @@ export function parseOrRefuse<Value>(schema: z.ZodType<Value>, data: unknown, re
 
 /** Runs before any schema, because a newer format can have any other shape. */
 export function checkFormatVersion(data: unknown): void {
-  const { formatVersion } = parseOrRefuse(versionedSchema, data, "foreignFormat");
+  const { formatVersion } = parseImportData(versionedSchema, data, "foreignFormat");
   if (formatVersion > SYNC_FORMAT_VERSION) {
     throw new ImportRefusedError("newerVersion", `formatVersion is ${formatVersion}`);
   }
@@ -68,7 +71,7 @@ export function checkPayloadInvariants({ kind, voyage, records }: SyncPayload): 
 /** Validates a whole payload that arrived as one JSON value. Throws ImportRefusedError. */
 export function parseSyncPayload(data: unknown): SyncPayload {
   checkFormatVersion(data);
-  const payload = parseOrRefuse(syncPayloadSchema, data, "invalidRecords");
+  const payload = parseImportData(syncPayloadSchema, data, "invalidRecords");
   checkPayloadInvariants(payload);
   return payload;
 }

@@ -1,5 +1,4 @@
 import { useStore } from "zustand";
-
 import { useStores } from "../../contexts/AppContext";
 import { useOverlays } from "../../contexts/OverlayContext";
 import type { Role } from "../../types/record";
@@ -22,5 +21,5 @@ export function useGuideAccess() {
     return canChangeGuideRecords;
   }
 
-  return { role, canChangeGuideRecords, checkGuideAccess };
+  return { role, checkGuideAccess };
 }

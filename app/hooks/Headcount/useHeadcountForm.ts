@@ -1,6 +1,5 @@
 import { zodResolver } from "@hookform/resolvers/zod";
 import { useForm } from "react-hook-form";
-
 import { useOverlays } from "../../contexts/OverlayContext";
 import { formatPersonCounts } from "../../domain/Headcount/formatHeadcount";
 import { buildHeadcountFormSchema, type HeadcountFormValues } from "../../domain/Headcount/headcountForm";
@@ -9,6 +8,7 @@ import { deleteHeadcountEntry, saveHeadcountEntry } from "../../stores/headcount
 import type { HeadcountEntry } from "../../types/checklist";
 import { useActionContext } from "../Common/useActionContext";
 import { useAsyncAction } from "../Common/useAsyncAction";
+import { useSaveAction } from "../Common/useSaveAction";
 
 export interface HeadcountFormTarget extends Pick<HeadcountEntry, "runId" | "direction"> {
   /** The entry to correct. Without it, the form adds an entry at the time of saving. */
@@ -32,7 +32,7 @@ export function useHeadcountForm({ runId, direction, entry }: HeadcountFormTarge
     onDone();
   }
 
-  const saveAction = useAsyncAction(() => form.handleSubmit(saveEntry)(), { failureToast: null });
+  const saveAction = useSaveAction(form.handleSubmit(saveEntry));
 
   const deletion = useAsyncAction(async (deletedEntry: HeadcountEntry) => {
     const isConfirmed = await confirmAction({

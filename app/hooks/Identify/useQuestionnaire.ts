@@ -1,6 +1,5 @@
 import { usePreventRemove } from "@react-navigation/native";
 import { useEffect, useReducer, useRef } from "react";
-
 import {
   INITIAL_QUESTIONNAIRE,
   reduceQuestionnaire,
@@ -26,7 +25,7 @@ export function useQuestionnaire() {
     dispatch(action);
   }
 
-  function answerAndAdvance(answers: IdentificationAnswers) {
+  function submitAnswers(answers: IdentificationAnswers) {
     dispatchAction({ type: "answer", answers });
     advanceTimerRef.current = setTimeout(() => dispatch({ type: "next" }), ADVANCE_DELAY_MS);
   }
@@ -39,5 +38,5 @@ export function useQuestionnaire() {
     else navigation.dispatch(data.action);
   });
 
-  return { ...state, dispatchAction, answerAndAdvance };
+  return { ...state, dispatchAction, submitAnswers };
 }

@@ -1,11 +1,10 @@
 import { useMemo } from "react";
-
 import { selectDayItems } from "../../domain/Schedule/scheduleOrder";
 import type { ScheduleItem } from "../../types/schedule";
 import type { CalendarDate } from "../../types/time";
-import { useRecords, useVoyageRecords } from "../Voyage/useVoyageRecords";
+import { useScheduleItems } from "./useScheduleItems";
 
 export function useDayItems(date: CalendarDate): ScheduleItem[] {
-  const items = useRecords(useVoyageRecords().schedule);
+  const items = useScheduleItems();
   return useMemo(() => selectDayItems(items, date), [items, date]);
 }

@@ -1,7 +1,6 @@
 import { zodResolver } from "@hookform/resolvers/zod";
 import { useState } from "react";
 import { useForm } from "react-hook-form";
-
 import { useServices } from "../../contexts/AppContext";
 import {
   scheduleItemFormSchema,
@@ -13,7 +12,7 @@ import { suggestItemTitle } from "../../domain/Schedule/scheduleText";
 import { saveScheduleItem } from "../../stores/scheduleActions";
 import type { ScheduleItem } from "../../types/schedule";
 import type { CalendarDate } from "../../types/time";
-import { useAsyncAction } from "../Common/useAsyncAction";
+import { useSaveAction } from "../Common/useSaveAction";
 import { useLandingSites } from "../Sites/useLandingSites";
 import { useVoyageRecords } from "../Voyage/useVoyageRecords";
 
@@ -51,6 +50,6 @@ export function useScheduleItemForm(date: CalendarDate, item: ScheduleItem | und
     onSaved();
   }
 
-  const saveAction = useAsyncAction(() => handleSubmit(saveItem)(), { failureToast: null });
+  const saveAction = useSaveAction(handleSubmit(saveItem));
   return { control, isDirty: formState.isDirty, changeTitleSource, saveAction };
 }

@@ -1,5 +1,4 @@
 import { useEffect } from "react";
-
 import { SpeciesThumbnail } from "../../components/Species/SpeciesThumbnail";
 import { findSpecies } from "../../content/speciesCatalog";
 import { useServices, useStores } from "../../contexts/AppContext";
@@ -8,8 +7,8 @@ import { commitSightingDraft } from "../../stores/sightingDraftActions";
 import type { SightingFormParams } from "../../types/navigation";
 import type { SightingDraft } from "../../types/sighting";
 import { useAppNavigation } from "../Common/useAppNavigation";
-import { useAsyncAction } from "../Common/useAsyncAction";
 import { useDiscardGuard } from "../Common/useDiscardGuard";
+import { useSaveAction } from "../Common/useSaveAction";
 import { useGuideAccess } from "../Guide/useGuideAccess";
 import { useSightingActions } from "./useSightingActions";
 import { USER_EDIT, useSightingDraft, type SightingForm } from "./useSightingDraft";
@@ -59,6 +58,6 @@ export function useSightingForm(params: SightingFormParams) {
     navigation.goBack();
   }
 
-  const saveAction = useAsyncAction(() => form.handleSubmit(saveDraft)(), { failureToast: null });
+  const saveAction = useSaveAction(form.handleSubmit(saveDraft));
   return { form, isEditing: editedSighting !== undefined, saveAction };
 }

@@ -1,7 +1,6 @@
 import { zodResolver } from "@hookform/resolvers/zod";
 import { useState } from "react";
 import { useForm } from "react-hook-form";
-
 import { useServices, useStores } from "../../contexts/AppContext";
 import { formatCoordinateInput } from "../../domain/Geo/parseCoordinate";
 import {
@@ -13,8 +12,8 @@ import {
 import { saveSite } from "../../stores/siteActions";
 import type { LandingSite } from "../../types/landingSite";
 import type { Coordinates } from "../../types/position";
-import { useAsyncAction } from "../Common/useAsyncAction";
 import { useDiscardGuard } from "../Common/useDiscardGuard";
+import { useSaveAction } from "../Common/useSaveAction";
 import { useSiteSearch } from "./useSiteSearch";
 
 export type SiteFormControl = ReturnType<typeof useSiteForm>["control"];
@@ -47,6 +46,6 @@ export function useSiteForm(site: LandingSite | undefined, onSaved: (siteId: str
     onSaved(siteId);
   }
 
-  const saveAction = useAsyncAction(() => handleSubmit(saveValues)(), { failureToast: null });
+  const saveAction = useSaveAction(handleSubmit(saveValues));
   return { control, setPosition, saveAction };
 }

@@ -10,8 +10,8 @@ import {
   type VoyageFormValues,
 } from "../../domain/Voyage/voyageForm";
 import type { Voyage } from "../../types/voyage";
-import { useAsyncAction } from "../Common/useAsyncAction";
 import { useDiscardGuard } from "../Common/useDiscardGuard";
+import { useSaveAction } from "../Common/useSaveAction";
 import { useTrackingOffer } from "../Tracking/useTrackingOffer";
 
 /** Edits `voyage`, or creates a voyage if it is undefined. */
@@ -38,5 +38,5 @@ export function useVoyageForm(voyage: Voyage | undefined, onSaved: () => void) {
     if (!voyage && !hasVoyageEnded(fields, toShipDate(fields.utcOffsets, now))) await offerTracking();
   }
 
-  return { control, saveAction: useAsyncAction(() => handleSubmit(saveVoyage)(), { failureToast: null }) };
+  return { control, saveAction: useSaveAction(handleSubmit(saveVoyage)) };
 }

@@ -1,5 +1,4 @@
 import { useStore, type StoreApi } from "zustand";
-
 import { useStores } from "../../contexts/AppContext";
 import type { VoyageRecords } from "../../stores/createVoyageRecords";
 
@@ -8,7 +7,7 @@ export function useVoyageRecords(): VoyageRecords {
   return useStore(useStores().voyages, (state) => state.activeRecords);
 }
 
-/** Subscribes to a record store: `useRecords(useVoyageRecords().schedule)`. */
+/** Subscribes to a record store: `useRecords(useVoyageRecords().diary)`. */
 export function useRecords<Item>(store: StoreApi<{ records: readonly Item[] }>): readonly Item[] {
   return useStore(store, (state) => state.records);
 }

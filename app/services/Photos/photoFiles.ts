@@ -7,6 +7,10 @@ const PHOTOS_DIRECTORY_NAME = "photos";
 
 type PhotoServices = Pick<DeviceServices, "fileStorage" | "imageResizer" | "cryptoProvider">;
 
+export function getPhotoUri(fileStorage: FileStorage, voyageId: string, photoName: string): string {
+  return fileStorage.getUri(getVoyagePath(voyageId, photoName));
+}
+
 /** Resizes the image at `sourceUri` into the voyage directory and returns its photo name. */
 export async function storePhoto(
   services: PhotoServices,

@@ -1,5 +1,5 @@
 import { SCHEDULE_STATUS_LABELS, SCHEDULE_TYPE_LABELS } from "../../constants/scheduleLabels";
-import { SPECIES_GROUP_LABELS } from "../../constants/speciesGroups";
+import { SPECIES_GROUP_LABELS } from "../../constants/speciesLabels";
 import { countPeople } from "../../domain/Headcount/personCounts";
 import {
   describeChecks,

@@ -30,7 +30,7 @@ export function createJsonStorage(fileStorage: FileStorage, onCorruptFile: (path
     onCorruptFile(path);
   }
 
-  async function readOrQuarantine<Data>(
+  async function readOrQuarantineFile<Data>(
     path: string,
     parseData: DataParser<Data>,
   ): Promise<Data | undefined> {
@@ -51,8 +51,8 @@ export function createJsonStorage(fileStorage: FileStorage, onCorruptFile: (path
   return {
     /** Returns the file's data, else its backup's, else undefined. */
     async readFile<Data>(path: string, parseData: DataParser<Data>): Promise<Data | undefined> {
-      const data = await readOrQuarantine(path, parseData);
-      return data === undefined ? readOrQuarantine(`${path}.bak`, parseData) : data;
+      const data = await readOrQuarantineFile(path, parseData);
+      return data === undefined ? readOrQuarantineFile(`${path}.bak`, parseData) : data;
     },
 
     async writeFile(path: string, data: unknown): Promise<void> {

@@ -9,7 +9,7 @@ import {
   checkFormatVersion,
   checkPayloadInvariants,
   checkRecordCount,
-  parseOrRefuse,
+  parseImportData,
 } from "../../domain/Sync/validatePayload";
 import type { DeviceServices, FileStorage } from "../../types/deviceServices";
 import { syncRecordsSchema, type ImportSource, type SyncRecords } from "../../types/sync";
@@ -65,9 +65,9 @@ function checkLimits({ recordCount, headerFile, recordFiles, photoFiles }: Manif
 
 async function readManifest(readEntry: EntryReader): Promise<Manifest> {
   const data = parseJson(await readEntry(MANIFEST_NAME, MAX_UNPACKED_ENTRY_BYTES));
-  parseOrRefuse(manifestSchema.pick({ format: true }), data, "foreignFormat");
+  parseImportData(manifestSchema.pick({ format: true }), data, "foreignFormat");
   checkFormatVersion(data);
-  const manifest = parseOrRefuse(manifestSchema, data, "damaged");
+  const manifest = parseImportData(manifestSchema, data, "damaged");
   checkLimits(manifest);
   return manifest;
 }
@@ -95,14 +95,16 @@ export async function readArchive(
     return bytes;
   }
 
-  const { part, ...header } = parseOrRefuse(
+  const { part, ...header } = parseImportData(
     headerSchema,
     parseJson(await readVerifiedFile(headerFile)),
     "invalidRecords",
   );
   const chunks: SyncRecords[] = [];
   for (const file of recordFiles) {
-    chunks.push(parseOrRefuse(syncRecordsSchema, parseJson(await readVerifiedFile(file)), "invalidRecords"));
+    chunks.push(
+      parseImportData(syncRecordsSchema, parseJson(await readVerifiedFile(file)), "invalidRecords"),
+    );
   }
   const payload = { formatVersion, ...header, records: combineRecords(chunks) };
   checkPayloadInvariants(payload);

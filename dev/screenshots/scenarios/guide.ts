@@ -1,8 +1,8 @@
 import { MINUTE_MS } from "../../../app/constants/units";
 import type { AppDriver } from "../../automation/appDriver";
 import { OTHER_GUIDE_PIN, TEST_GUIDE_PIN } from "../../fixtures/guidePin";
-import { buildLongText } from "../longText";
 import { buildGuideScenario } from "../buildGuideScenario";
+import { buildLongText } from "../longText";
 import type { Scenario } from "../scenario";
 
 async function enterWrongPin(app: AppDriver, attemptCount: number): Promise<void> {
@@ -33,7 +33,7 @@ export const scenarios: Scenario[] = [
   buildGuideScenario("guide-dashboard-empty", "emptyVoyage"),
   buildGuideScenario("guide-dashboard-filled", "sampleVoyage"),
   buildGuideScenario("guide-dashboard-ashore", "none", async (app) => {
-    await app.page.evaluate((durationMs) => iceblink.actions.advanceClock(durationMs), 200 * MINUTE_MS);
+    await app.advanceClock(200 * MINUTE_MS);
     await app.page.evaluate(() => iceblink.actions.loadSampleVoyage());
   }),
   buildGuideScenario("guide-dashboard-settings", "emptyVoyage", (app) => app.scrollToText("Lock")),
@@ -46,7 +46,7 @@ export const scenarios: Scenario[] = [
   buildGuideScenario("quick-log-denied", "emptyVoyage", async (app) => {
     await app.pressControls("Quick Log");
     await app.denyPermissions();
-    await app.page.evaluate((durationMs) => iceblink.actions.advanceClock(durationMs), 10 * MINUTE_MS);
+    await app.advanceClock(10 * MINUTE_MS);
     await app.findText("Location off").waitFor();
   }),
   buildGuideScenario("quick-log-undo", "sampleVoyage", (app) =>

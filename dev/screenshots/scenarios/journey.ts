@@ -10,7 +10,7 @@ const DIARY_LABEL = "Diary note for 9 January 2027";
 const openJourney = (app: AppDriver) => app.pressControls("Journey");
 
 async function openJourneyAfter(app: AppDriver, durationMs: number): Promise<void> {
-  await app.page.evaluate((shiftMs) => iceblink.actions.advanceClock(shiftMs), durationMs);
+  await app.advanceClock(durationMs);
   await openJourney(app);
 }
 

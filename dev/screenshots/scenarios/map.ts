@@ -41,7 +41,7 @@ export const scenarios: Scenario[] = [
     initialData: "sampleVoyage",
     async runSteps(app) {
       await app.denyPermissions();
-      await app.page.evaluate((durationMs) => iceblink.actions.advanceClock(durationMs), HOUR_MS);
+      await app.advanceClock(HOUR_MS);
       await app.pressControls("Map");
     },
   },

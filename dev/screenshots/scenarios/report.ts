@@ -34,7 +34,7 @@ async function openReport(app: AppDriver, ...controlNames: string[]): Promise<vo
   await app.pressControls("Trip Report", ...controlNames);
 }
 
-function createSectionScenario(name: string, initialData: Scenario["initialData"], text: string): Scenario {
+function buildSectionScenario(name: string, initialData: Scenario["initialData"], text: string): Scenario {
   return {
     name,
     initialData,
@@ -53,10 +53,10 @@ export const scenarios: Scenario[] = [
     initialData: "sampleVoyage",
     runSteps: (app) => openReport(app, "Generate report"),
   },
-  createSectionScenario("report-route", "sampleVoyage", "Landings"),
-  createSectionScenario("report-checklists", "sampleVoyage", "Skipped checks"),
-  createSectionScenario("report-species", "sampleVoyage", "Schedule as run"),
-  createSectionScenario("report-empty", "emptyVoyage", "Route"),
+  buildSectionScenario("report-route", "sampleVoyage", "Landings"),
+  buildSectionScenario("report-checklists", "sampleVoyage", "Skipped checks"),
+  buildSectionScenario("report-species", "sampleVoyage", "Schedule as run"),
+  buildSectionScenario("report-empty", "emptyVoyage", "Route"),
   {
     name: "report-out-of-date",
     initialData: "sampleVoyage",

@@ -16,7 +16,7 @@ function buildScheduleScenario(name: string, runSteps: (app: AppDriver) => Promi
 }
 
 async function advanceClock(app: AppDriver, hourCount: number, expectedText: string): Promise<void> {
-  await app.page.evaluate((durationMs) => iceblink.actions.advanceClock(durationMs), hourCount * HOUR_MS);
+  await app.advanceClock(hourCount * HOUR_MS);
   await app.scrollToText(expectedText);
 }
 

@@ -20,7 +20,7 @@ export const scenarios: Scenario[] = [
     name: "home-voyage-ended",
     initialData: "sampleVoyage",
     async runSteps(app) {
-      await app.page.evaluate((durationMs) => iceblink.actions.advanceClock(durationMs), 8 * DAY_MS);
+      await app.advanceClock(8 * DAY_MS);
       await app.findText("Your voyage has ended").waitFor();
     },
   },

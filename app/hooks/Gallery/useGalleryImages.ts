@@ -3,7 +3,7 @@ import { SPECIES_PHOTOS } from "../../content/speciesPhotos";
 import { useServices } from "../../contexts/AppContext";
 import { isOwnSighting } from "../../domain/Sightings/selectSightings";
 import { formatShipDate } from "../../domain/Time/formatTime";
-import { getVoyagePath } from "../../services/Storage/storagePaths";
+import { getPhotoUri } from "../../services/Photos/photoFiles";
 import type { Sighting } from "../../types/sighting";
 import type { GalleryImage } from "../../types/speciesImages";
 import { joinParts } from "../../utils/formatText";
@@ -41,7 +41,7 @@ export function useGalleryImages({
 
   function getPhotos(sighting: Sighting): GalleryImage[] {
     return sighting.photos.map((photoName) => ({
-      source: { uri: fileStorage.getUri(getVoyagePath(sighting.voyageId, photoName)) },
+      source: { uri: getPhotoUri(fileStorage, sighting.voyageId, photoName) },
       caption: joinParts(
         isOwnSighting(sighting) ? "Your photo" : "Photo",
         formatShipDate(utcOffsets, sighting.observedAt, "d MMMM"),

@@ -1,9 +1,8 @@
 import type { ReactNode } from "react";
 import { ScrollView, StyleSheet } from "react-native";
-
 import { SPACING } from "../../constants/layout";
-import { ScreenFooter } from "../Common/ScreenFooter";
-import { SheetModal } from "../Common/SheetModal";
+import { ScreenFooter } from "./ScreenFooter";
+import { SheetModal } from "./SheetModal";
 
 interface FormSheetProps {
   title: string;

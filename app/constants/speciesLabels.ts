@@ -1,4 +1,4 @@
-import type { SpeciesGroup } from "../types/species";
+import type { SpeciesGroup, SpeciesRegion } from "../types/species";
 
 export const SPECIES_GROUP_LABELS: Record<SpeciesGroup, { singular: string; plural: string }> = {
   penguin: { singular: "Penguin", plural: "Penguins" },
@@ -8,4 +8,14 @@ export const SPECIES_GROUP_LABELS: Record<SpeciesGroup, { singular: string; plur
   fish: { singular: "Fish", plural: "Fish" },
   invertebrate: { singular: "Invertebrate", plural: "Invertebrates" },
   other: { singular: "Other", plural: "Other" },
+};
+
+export const SPECIES_REGION_LABELS: Record<SpeciesRegion, string> = {
+  drake: "Drake and Beagle Channel",
+  peninsula: "Antarctic Peninsula",
+  weddell: "Weddell Sea",
+  "south-georgia": "South Georgia",
+  falklands: "Falkland Islands",
+  "ross-sea": "Ross Sea and East Antarctica",
+  subantarctic: "Subantarctic islands",
 };
