@@ -1,6 +1,6 @@
 import { buildHeadcountEntry, TEST_RUN_ID as runId } from "../../tests/helpers/checklistFactories";
 import { TEST_INSTANT } from "../../tests/helpers/factories";
-import { restartDevice, startDeviceWithVoyage } from "../../tests/helpers/testDevice";
+import { fillDisk, restartDevice, startDeviceWithVoyage } from "../../tests/helpers/testDevice";
 import { BUNDLED_SITES } from "../content/bundledSites";
 import { CHECKLIST_TEMPLATES } from "../content/checklistTemplates";
 import {
@@ -31,7 +31,7 @@ function getItemStatus(context = device) {
   return readRunStatus(context, runId).items.find(({ id }) => id === ITEM_KEY.itemId);
 }
 
-async function tickAllAndComplete() {
+async function tickItemsAndCompleteRun() {
   await Promise.all(
     ANTARCTIC_TEMPLATE.items.map(({ id }) => tickChecklistItem(device, { runId, itemId: id })),
   );
@@ -82,7 +82,7 @@ describe("an open run", () => {
   });
 
   it("shows no tick whose write failed", async () => {
-    device.services.storageFaults.fault = { kind: "diskFull" };
+    fillDisk(device);
 
     await expect(tickChecklistItem(device, ITEM_KEY)).rejects.toThrow();
 
@@ -129,7 +129,7 @@ describe("an open run", () => {
 });
 
 describe("a completed run", () => {
-  beforeEach(tickAllAndComplete);
+  beforeEach(tickItemsAndCompleteRun);
 
   it("has the time of its completion", () => {
     expect(readRunStatus(device, runId).run.completedAt).toBe(TEST_INSTANT);

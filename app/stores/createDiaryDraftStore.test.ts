@@ -1,11 +1,11 @@
-import { restartDevice, startDeviceWithVoyage } from "../../tests/helpers/testDevice";
+import { fillDisk, restartDevice, startDeviceWithVoyage } from "../../tests/helpers/testDevice";
 import { AUTOSAVE_DELAY_MS, createDiaryDraftStore } from "./createDiaryDraftStore";
 
 const DATE = "2027-01-09";
 let device;
 let drafts;
 
-async function typeAndPause(text: string) {
+async function typeTextAndAutosave(text: string) {
   drafts.changeText(DATE, text);
   await jest.advanceTimersByTimeAsync(AUTOSAVE_DELAY_MS);
 }
@@ -16,18 +16,18 @@ beforeEach(async () => {
   drafts = createDiaryDraftStore(device.records);
 });
 
-it("R2: saves a note unchanged after a pause in typing", async () => {
+it("saves a note unchanged after a pause in typing (R2)", async () => {
   const text = '=1 🐧 "quoted"\n<b>';
 
-  await typeAndPause(text);
+  await typeTextAndAutosave(text);
 
   expect((await restartDevice(device)).records.diary.getRecord(DATE).text).toBe(text);
 });
 
 it("keeps the text of a failed save", async () => {
-  device.services.storageFaults.fault = { kind: "diskFull" };
+  fillDisk(device);
 
-  await typeAndPause("Whales");
+  await typeTextAndAutosave("Whales");
 
   expect(drafts.getState()[DATE]).toEqual({ text: "Whales", status: "failed" });
 });
@@ -43,7 +43,7 @@ it("keeps text that is typed during a save", async () => {
 });
 
 it("does not save more than 2,000 characters", async () => {
-  await typeAndPause("x".repeat(2001));
+  await typeTextAndAutosave("x".repeat(2001));
 
   expect(drafts.getState()[DATE].status).toBe("tooLong");
   expect(device.records.diary.getRecord(DATE)).toBeUndefined();
@@ -55,7 +55,7 @@ it("saves a shortened note that was restored over the limit", async () => {
     DATE,
   );
 
-  await typeAndPause("x".repeat(2999));
+  await typeTextAndAutosave("x".repeat(2999));
 
   expect(drafts.getState()[DATE].status).toBe("saved");
 });

@@ -1,6 +1,6 @@
 import { OTHER_GUIDE_PIN, TEST_GUIDE_PIN } from "../../dev/fixtures/guidePin";
-import { buildSightingContent } from "../../tests/helpers/factories";
 import { startLockedDevice, submitWrongPins, suspendApp } from "../../tests/helpers/guideDevice";
+import { logSighting } from "../../tests/helpers/sightingRecords";
 import { restartDevice } from "../../tests/helpers/testDevice";
 import { HOUR_MS, MINUTE_MS } from "../constants/units";
 
@@ -170,7 +170,7 @@ describe("resetting a forgotten PIN", () => {
   );
 
   it("keeps the records", async () => {
-    const sighting = await device.records.sightings.addRecord(buildSightingContent({ loggedBy: "guide" }));
+    const sighting = await logSighting(device, { loggedBy: "guide" });
 
     await guide.resetForgottenPin();
 

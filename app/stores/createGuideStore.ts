@@ -1,5 +1,4 @@
 import { createStore } from "zustand/vanilla";
-
 import {
   getRemainingLockoutMs,
   hasBackgroundTimedOut,
@@ -98,7 +97,7 @@ export function createGuideStore(services: DeviceServices, settings: SettingsSto
       return true;
     },
 
-    /** Clears the PIN after the phone's own authentication, if it has any. Returns whether it was cleared. */
+    /** Clears the PIN after the phone's own authentication, if one is set up. Returns whether it was cleared. */
     async resetForgottenPin(): Promise<boolean> {
       const isAllowed =
         (await deviceAuthenticator.getSecurityLevel()) === "none" ||

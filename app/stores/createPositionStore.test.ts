@@ -1,5 +1,5 @@
 import { buildPositionFix, buildVoyageContent } from "../../tests/helpers/factories";
-import { restartDevice, startDeviceWithVoyage } from "../../tests/helpers/testDevice";
+import { fillDisk, restartDevice, startDeviceWithVoyage } from "../../tests/helpers/testDevice";
 import { createStores } from "./createStores";
 
 async function startTrackingDevice() {
@@ -93,7 +93,7 @@ describe("the foreground watch", () => {
 
   it("reports a point that a full disk refuses", async () => {
     const { stores, services } = await startTrackingDevice();
-    services.storageFaults.fault = { kind: "diskFull" };
+    fillDisk({ services });
 
     await services.positionSource.emitFix(buildPositionFix());
 
@@ -102,14 +102,14 @@ describe("the foreground watch", () => {
 });
 
 describe("the permission prompt", () => {
-  async function startWithExpiredPermission() {
+  async function startDeviceWithExpiredPermission() {
     const device = await startTrackingDevice();
     Object.assign(device.services.positionSource, { status: "denied", canAskAgain: true });
     return restartDevice(device);
   }
 
   it("appears again after a one-time permission has expired on Android", async () => {
-    const { position } = (await startWithExpiredPermission()).stores;
+    const { position } = (await startDeviceWithExpiredPermission()).stores;
 
     await position.requestPermission();
 
@@ -117,7 +117,7 @@ describe("the permission prompt", () => {
   });
 
   it("does not appear again in the same launch after a refusal", async () => {
-    const { stores, services } = await startWithExpiredPermission();
+    const { stores, services } = await startDeviceWithExpiredPermission();
     const showPrompt = jest.spyOn(services.positionSource, "requestPermission").mockResolvedValue();
     await stores.position.requestPermission();
 

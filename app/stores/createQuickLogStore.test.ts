@@ -1,6 +1,7 @@
 import { buildPositionFix, TEST_INSTANT } from "../../tests/helpers/factories";
 import { startUnlockedDevice } from "../../tests/helpers/guideDevice";
-import { restartDevice } from "../../tests/helpers/testDevice";
+import { getSightings } from "../../tests/helpers/sightingRecords";
+import { clearStorageFault, fillDisk, restartDevice } from "../../tests/helpers/testDevice";
 import { MINUTE_MS } from "../constants/units";
 import { createQuickLogStore } from "./createQuickLogStore";
 
@@ -13,10 +14,6 @@ beforeEach(async () => {
   quickLog = createQuickLogStore(device);
 });
 
-function getSightings({ records } = device) {
-  return records.sightings.getState().records;
-}
-
 describe("logSighting", () => {
   it("stores the time, the position and the guide", async () => {
     await device.stores.settings.updateSettings({ guideName: "Naturalist" });
@@ -24,7 +21,7 @@ describe("logSighting", () => {
 
     await quickLog.logSighting("gentoo-penguin", 1);
 
-    expect(getSightings()).toMatchObject([
+    expect(getSightings(device)).toMatchObject([
       { observedAt: TEST_INSTANT, lat: -64.78, lon: -63, loggedBy: "guide", guideName: "Naturalist" },
     ]);
   });
@@ -35,7 +32,7 @@ describe("logSighting", () => {
 
     await quickLog.logSighting("gentoo-penguin", 1);
 
-    expect(getSightings()[0].lat).toBeUndefined();
+    expect(getSightings(device)[0].lat).toBeUndefined();
   });
 
   it("persists 50 sightings for 50 concurrent calls", async () => {
@@ -55,7 +52,7 @@ describe("undoLatestSighting", () => {
   it("removes the latest sighting first", async () => {
     await quickLog.undoLatestSighting();
 
-    expect(getSightings()).toMatchObject([{ speciesId: "gentoo-penguin" }]);
+    expect(getSightings(device)).toMatchObject([{ speciesId: "gentoo-penguin" }]);
   });
 
   it("removes an earlier sighting within its own 5 seconds", async () => {
@@ -64,7 +61,7 @@ describe("undoLatestSighting", () => {
     await quickLog.undoLatestSighting();
     await quickLog.undoLatestSighting();
 
-    expect(getSightings()).toEqual([]);
+    expect(getSightings(device)).toEqual([]);
   });
 
   it("keeps an earlier sighting after its own 5 seconds", async () => {
@@ -73,13 +70,13 @@ describe("undoLatestSighting", () => {
     await quickLog.undoLatestSighting();
     await quickLog.undoLatestSighting();
 
-    expect(getSightings()).toMatchObject([{ speciesId: "gentoo-penguin" }]);
+    expect(getSightings(device)).toMatchObject([{ speciesId: "gentoo-penguin" }]);
   });
 });
 
 describe("a failed write", () => {
   beforeEach(async () => {
-    device.services.storageFaults.fault = { kind: "diskFull" };
+    fillDisk(device);
     await quickLog.logSighting("gentoo-penguin", 3);
   });
 
@@ -98,11 +95,11 @@ describe("a failed write", () => {
   });
 
   it("is stored with its original time by a retry", async () => {
-    device.services.storageFaults.fault = null;
+    clearStorageFault(device);
     device.services.clock.advanceTime(10 * MINUTE_MS);
 
     await quickLog.retryUnsavedSightings();
 
-    expect(getSightings()).toMatchObject([{ count: 3, observedAt: TEST_INSTANT }]);
+    expect(getSightings(device)).toMatchObject([{ count: 3, observedAt: TEST_INSTANT }]);
   });
 });

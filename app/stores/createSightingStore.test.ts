@@ -1,7 +1,7 @@
-import { buildSightingContent, buildSightingDraft } from "../../tests/helpers/factories";
-import { restartDevice, startDeviceWithVoyage } from "../../tests/helpers/testDevice";
+import { buildSightingDraft } from "../../tests/helpers/factories";
+import { addPhoto, getSightings, listPhotos, logSighting } from "../../tests/helpers/sightingRecords";
+import { fillDisk, restartDevice, startDeviceWithVoyage } from "../../tests/helpers/testDevice";
 import { DAY_MS } from "../constants/units";
-import { listPhotoNames, storePhoto } from "../services/Photos/photoFiles";
 import { getVoyagePath } from "../services/Storage/storagePaths";
 
 let device;
@@ -10,39 +10,34 @@ beforeEach(async () => {
   device = await startDeviceWithVoyage();
 });
 
-const getSightings = ({ records }) => records.sightings.getState().records;
-const addSighting = (overrides = {}) => device.records.sightings.addRecord(buildSightingContent(overrides));
-const addPhoto = () => storePhoto(device.services, device.voyage.id, "picker://photo.heic");
-const listPhotos = () => listPhotoNames(device.services.disk, device.voyage.id);
-
 describe("records", () => {
   it("keeps a note with markup and an emoji across a restart (R2)", async () => {
     const note = '=1+1 "🐧"\n<b>close</b>';
-    await addSighting({ note });
+    await logSighting(device, { note });
 
     expect(getSightings(await restartDevice(device))[0].note).toBe(note);
   });
 
   it("keeps all of 50 concurrent additions", async () => {
-    await Promise.all(Array.from({ length: 50 }, () => addSighting()));
+    await Promise.all(Array.from({ length: 50 }, () => logSighting(device)));
 
     expect(getSightings(await restartDevice(device))).toHaveLength(50);
   });
 
   it("leaves the state unchanged on a full disk", async () => {
-    device.services.storageFaults.fault = { kind: "diskFull" };
+    fillDisk(device);
 
-    await expect(addSighting()).rejects.toThrow("diskFull");
+    await expect(logSighting(device)).rejects.toThrow("diskFull");
 
     expect(getSightings(device)).toEqual([]);
   });
 
   it("rejects a record that fails its schema", async () => {
-    await expect(addSighting({ count: 0 })).rejects.toThrow("count");
+    await expect(logSighting(device, { count: 0 })).rejects.toThrow("count");
   });
 
   it("keeps an edited sighting in the file of its creation day", async () => {
-    const { id } = await addSighting();
+    const { id } = await logSighting(device);
     device.services.clock.advanceTime(DAY_MS);
 
     await device.records.sightings.updateRecord(id, { observedAt: "2027-01-06T10:00:00.000Z" });
@@ -52,7 +47,7 @@ describe("records", () => {
   });
 
   it("increases updatedAt when the clock was set back", async () => {
-    const { id } = await addSighting();
+    const { id } = await logSighting(device);
     device.services.clock.advanceTime(-DAY_MS);
 
     await device.records.sightings.updateRecord(id, { count: 2 });
@@ -61,7 +56,7 @@ describe("records", () => {
   });
 
   it("leaves a tombstone without content", async () => {
-    const { id } = await addSighting({ note: "private" });
+    const { id } = await logSighting(device, { note: "private" });
 
     await device.records.sightings.deleteSighting(id, "traveller");
 
@@ -80,49 +75,49 @@ describe("records", () => {
 
 describe("photos", () => {
   it("removes the photos of a deleted sighting", async () => {
-    const { id } = await addSighting({ photos: [await addPhoto()] });
+    const { id } = await logSighting(device, { photos: [await addPhoto(device)] });
 
     await device.records.sightings.deleteSighting(id, "traveller");
 
-    expect(await listPhotos()).toEqual([]);
+    expect(await listPhotos(device)).toEqual([]);
   });
 
   it("keeps a dropped photo if the save fails", async () => {
-    const photoName = await addPhoto();
-    const sighting = await addSighting({ photos: [photoName] });
-    device.services.storageFaults.fault = { kind: "diskFull" };
+    const photoName = await addPhoto(device);
+    const sighting = await logSighting(device, { photos: [photoName] });
+    fillDisk(device);
 
     await expect(
       device.records.sightings.saveSighting(sighting.id, { ...sighting, photos: [] }),
     ).rejects.toThrow("diskFull");
 
-    expect(await listPhotos()).toEqual([photoName]);
+    expect(await listPhotos(device)).toEqual([photoName]);
   });
 
   it("removes an unreferenced photo at start-up", async () => {
-    await addPhoto();
+    await addPhoto(device);
 
     await restartDevice(device);
 
-    expect(await listPhotos()).toEqual([]);
+    expect(await listPhotos(device)).toEqual([]);
   });
 
-  it("spares a draft's photo at start-up", async () => {
-    const photoName = await addPhoto();
+  it("keeps a draft's photo at start-up", async () => {
+    const photoName = await addPhoto(device);
     await device.records.sightingDraft.saveValue(buildSightingDraft({ photos: [photoName] }));
 
     await restartDevice(device);
 
-    expect(await listPhotos()).toEqual([photoName]);
+    expect(await listPhotos(device)).toEqual([photoName]);
   });
 
-  it("spares the photos of a voyage with a corrupt file", async () => {
-    const photoName = await addPhoto();
-    await addSighting({ photos: [photoName] });
+  it("keeps the photos of a voyage with a corrupt file", async () => {
+    const photoName = await addPhoto(device);
+    await logSighting(device, { photos: [photoName] });
     await device.services.disk.writeText(getVoyagePath(device.voyage.id, "sightings/2027-01-09.json"), "");
 
     await restartDevice(device);
 
-    expect(await listPhotos()).toEqual([photoName]);
+    expect(await listPhotos(device)).toEqual([photoName]);
   });
 });

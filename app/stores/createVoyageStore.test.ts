@@ -1,12 +1,11 @@
-import { buildPositionFix, buildSightingContent, buildVoyageContent } from "../../tests/helpers/factories";
-import { restartDevice, startDevice, startDeviceWithVoyage } from "../../tests/helpers/testDevice";
-import { storePhoto } from "../services/Photos/photoFiles";
+import { buildPositionFix, buildVoyageContent } from "../../tests/helpers/factories";
+import { logSightingWithPhoto } from "../../tests/helpers/sightingRecords";
+import { fillDisk, restartDevice, startDevice, startDeviceWithVoyage } from "../../tests/helpers/testDevice";
 import { getVoyagePath } from "../services/Storage/storagePaths";
 
 async function startDeviceWithRecords() {
   const device = await startDeviceWithVoyage();
-  const photoName = await storePhoto(device.services, device.voyage.id, "picker://photo.heic");
-  await device.records.sightings.addRecord(buildSightingContent({ photos: [photoName] }));
+  await logSightingWithPhoto(device);
   await device.records.track.captureFix(buildPositionFix());
   return device;
 }
@@ -70,7 +69,7 @@ it("removes a fix that was queued behind the deletion", async () => {
 
 it("deletes a voyage on a full disk", async () => {
   const device = await startDeviceWithRecords();
-  device.services.storageFaults.fault = { kind: "diskFull" };
+  fillDisk(device);
 
   await device.stores.voyages.deleteVoyage(device.voyage.id);
 
@@ -86,9 +85,9 @@ it("keeps the records reachable when voyage.json is corrupt and has no backup (R
   expect(restartedDevice.records.sightings.getState().records).toHaveLength(1);
 });
 
-it("deletes a voyage on a full disk", async () => {
+it("removes a voyage's directory on a full disk", async () => {
   const device = await startDeviceWithVoyage();
-  device.services.storageFaults.fault = { kind: "diskFull" };
+  fillDisk(device);
 
   await device.stores.voyages.deleteVoyage(device.voyage.id);
 

@@ -1,4 +1,5 @@
-import { addWhaleEncounter, generateReport } from "../../tests/helpers/reportRecords";
+import { generateReport } from "../../tests/helpers/generateReport";
+import { addWhaleEncounter } from "../../tests/helpers/sightingRecords";
 import { restartDevice, startDeviceWithVoyage } from "../../tests/helpers/testDevice";
 import { markDuplicates, unmarkDuplicates } from "./duplicateActions";
 

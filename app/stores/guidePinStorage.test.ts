@@ -1,16 +1,11 @@
 import { createHash } from "node:crypto";
-
 import { createFakeServices } from "../../dev/fakes/createFakeServices";
 import { TEST_GUIDE_PIN } from "../../dev/fixtures/guidePin";
 import { startLockedDevice, submitWrongPins, suspendApp } from "../../tests/helpers/guideDevice";
-import { restartDevice, startDevice } from "../../tests/helpers/testDevice";
+import { fillDisk, restartDevice, startDevice } from "../../tests/helpers/testDevice";
 
 function getPinRecord({ services }) {
   return JSON.parse(services.secureStorage.items.get("guide-pin"));
-}
-
-function fillDisk({ services }) {
-  services.storageFaults.fault = { kind: "diskFull" };
 }
 
 function failSecureWrites({ services }) {
@@ -69,20 +64,20 @@ describe.each([
   ["returns null for a value that it cannot decrypt", ({ items }) => items.clear()],
   ["holds an invalid record", ({ items }) => items.set("guide-pin", "{")],
 ])("secure storage that %s", (_description, injectFault) => {
-  async function restartWithFault() {
+  async function restartGuideStoreWithFault() {
     const device = await startLockedDevice();
     injectFault(device.services.secureStorage);
     return (await restartDevice(device)).stores.guide;
   }
 
   it("makes the PIN unreadable", async () => {
-    const guide = await restartWithFault();
+    const guide = await restartGuideStoreWithFault();
 
     expect(await guide.unlockWithPin(TEST_GUIDE_PIN)).toBe("unreadable");
   });
 
   it("never means that no PIN is set", async () => {
-    const guide = await restartWithFault();
+    const guide = await restartGuideStoreWithFault();
 
     await guide.unlockWithPin(TEST_GUIDE_PIN);
 

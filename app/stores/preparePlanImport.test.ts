@@ -1,7 +1,5 @@
 import { randomUUID } from "node:crypto";
-
-import { TEST_GUIDE_PIN } from "../../dev/fixtures/guidePin";
-import { buildSightingContent } from "../../tests/helpers/factories";
+import { startLockedDevice } from "../../tests/helpers/guideDevice";
 import {
   addItem,
   editItem,
@@ -11,6 +9,7 @@ import {
   PLAN_DATE,
   startDeviceWithSchedule,
 } from "../../tests/helpers/scheduleDevice";
+import { logSighting } from "../../tests/helpers/sightingRecords";
 import { restartDevice, startDevice, startDeviceWithVoyage } from "../../tests/helpers/testDevice";
 import { HOUR_MS } from "../constants/units";
 import { BUNDLED_SITES } from "../content/bundledSites";
@@ -67,7 +66,7 @@ it("adds the plan to the traveller's own voyage", async () => {
 });
 
 it("holds no sighting, no other day and no unused site", async () => {
-  await guide.records.sightings.addRecord(buildSightingContent({ loggedBy: "guide" }));
+  await logSighting(guide, { loggedBy: "guide" });
   await addItem(guide, { date: "2027-01-10", time: "09:00", title: "Surprise" });
   await saveSite(guide.stores, randomUUID(), BUNDLED_SITES[0]);
 
@@ -138,9 +137,7 @@ it("previews nothing new for the same plan (R13)", async () => {
 });
 
 it("records no issue time while locked guide mode withholds the schedule", async () => {
-  traveller = await startDeviceWithVoyage();
-  await traveller.stores.guide.setPin(TEST_GUIDE_PIN);
-  traveller.stores.guide.lockGuideMode();
+  traveller = await startLockedDevice();
 
   await importPlan(issuePlan(guide));
 

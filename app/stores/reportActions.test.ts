@@ -1,5 +1,7 @@
-import { addBoat, addCheckedLanding, addSightings, generateReport } from "../../tests/helpers/reportRecords";
-import { restartDevice, startDeviceWithVoyage } from "../../tests/helpers/testDevice";
+import { generateReport } from "../../tests/helpers/generateReport";
+import { addBoat, addCheckedLanding } from "../../tests/helpers/landingRecords";
+import { addSightings } from "../../tests/helpers/sightingRecords";
+import { fillDisk, restartDevice, startDeviceWithVoyage } from "../../tests/helpers/testDevice";
 import { BUNDLED_SITES } from "../content/bundledSites";
 import { computeRecordsDigest, parseReportModel } from "./reportActions";
 
@@ -24,7 +26,7 @@ describe("generateTripReport", () => {
     const device = await startDeviceWithVoyage();
     const report = await generateReport(device);
     await addSightings(device, { count: 7 });
-    device.services.storageFaults.fault = { kind: "diskFull" };
+    fillDisk(device);
 
     await expect(generateReport(device)).rejects.toThrow("diskFull");
 
@@ -39,7 +41,7 @@ describe("parseReportModel", () => {
 });
 
 describe("computeRecordsDigest", () => {
-  async function startWithReport() {
+  async function startDeviceWithReport() {
     const device = await startDeviceWithVoyage();
     const [sightingId] = await addSightings(device, {}, { createdAt: "2027-01-06T00:00:00.000Z" });
     const landing = await addCheckedLanding(device);
@@ -48,7 +50,7 @@ describe("computeRecordsDigest", () => {
   }
 
   it("equals the report's digest after a restart", async () => {
-    const device = await startWithReport();
+    const device = await startDeviceWithReport();
 
     const { services, stores } = await restartDevice(device);
 
@@ -69,7 +71,7 @@ describe("computeRecordsDigest", () => {
     ],
     ["a renamed site", ({ stores, site }) => stores.siteEdits.addRecord({ ...site, name: "Neko" }, site.id)],
   ])("changes with %s", async (_, changeRecords) => {
-    const device = await startWithReport();
+    const device = await startDeviceWithReport();
 
     await changeRecords(device);
 

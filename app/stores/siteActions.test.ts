@@ -1,12 +1,12 @@
 import { randomUUID } from "node:crypto";
-
+import { getBundledSite } from "../../tests/helpers/landingRecords";
 import { restartDevice, startDevice } from "../../tests/helpers/testDevice";
 import { BUNDLED_SITES } from "../content/bundledSites";
 import { applySiteEdits } from "../domain/Sites/applySiteEdits";
 import { siteFormSchema, toSiteContent, toSiteFormInput } from "../domain/Sites/siteForm";
 import { removeSiteEdit, saveSite } from "./siteActions";
 
-const bundledSite = BUNDLED_SITES.find(({ name }) => name === "Penguin Island");
+const bundledSite = getBundledSite("Penguin Island");
 
 function submitForm({ stores }, site, changes) {
   const values = siteFormSchema.parse({ ...toSiteFormInput(site), ...changes });

@@ -1,5 +1,4 @@
 import { screen } from "@testing-library/react-native";
-
 import { readRunStatus } from "../../app/stores/checklistActions";
 import { tickChecklistItem } from "../../app/stores/checklistItemActions";
 import { buildHeadcountEntries, TEST_RUN_ID as runId } from "../helpers/checklistFactories";
@@ -29,7 +28,7 @@ function getStatus() {
   return readRunStatus(device, runId);
 }
 
-function tickAllExceptHeadcount() {
+function tickItemsExceptHeadcount() {
   const items = getStatus().items.filter(({ text }) => text !== HEADCOUNT_TEXT);
   return runAndFlush(() =>
     Promise.all(items.map(({ id }) => tickChecklistItem(device, { runId, itemId: id }))),
@@ -47,7 +46,7 @@ function addHeadcountEntries(...rows) {
 }
 
 describe("acceptance check 8: an unticked required item blocks Complete", () => {
-  beforeEach(tickAllExceptHeadcount);
+  beforeEach(tickItemsExceptHeadcount);
 
   it("does not complete the run", async () => {
     await pressControls("Complete · 1 check left");
@@ -78,7 +77,7 @@ describe("acceptance check 8: an unticked required item blocks Complete", () => 
 
 describe("a checklist run", () => {
   async function completeRun() {
-    await tickAllExceptHeadcount();
+    await tickItemsExceptHeadcount();
     await pressControls(HEADCOUNT_TEXT, "Complete");
   }
 

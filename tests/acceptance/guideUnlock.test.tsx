@@ -1,7 +1,6 @@
 import { screen } from "@testing-library/react-native";
 import { MINUTE_MS, SECOND_MS } from "../../app/constants/units";
 import { OTHER_GUIDE_PIN, TEST_GUIDE_PIN } from "../../dev/fixtures/guidePin";
-import { buildSightingContent } from "../helpers/factories";
 import { startLockedDevice, startUnlockedDevice, submitWrongPins, suspendApp } from "../helpers/guideDevice";
 import {
   advanceTime,
@@ -12,6 +11,7 @@ import {
   restartApp,
   runAndFlush,
 } from "../helpers/renderApp";
+import { logSighting } from "../helpers/sightingRecords";
 
 async function enterPins(...pins) {
   for (const pin of pins) await pressControls(...pin, "Continue");
@@ -155,10 +155,8 @@ describe("the Guide Dashboard", () => {
 describe("changes that require guide mode", () => {
   const DELETE_VOYAGE_PATH = ["Settings", "Voyages", "Delete Antarctic Peninsula"];
 
-  async function renderWithGuideSighting(device) {
-    await device.records.sightings.addRecord(
-      buildSightingContent({ voyageId: device.voyage.id, loggedBy: "guide" }),
-    );
+  async function renderAppWithGuideSighting(device) {
+    await logSighting(device, { loggedBy: "guide" });
     return renderApp(device);
   }
 
@@ -167,7 +165,7 @@ describe("changes that require guide mode", () => {
     ["editing a guide's sighting", ["My Sightings", "Edit Gentoo Penguin"]],
     ["deleting a guide's sighting", ["My Sightings", "Delete Gentoo Penguin"]],
   ])("refuses %s while locked", async (_description, controlNames) => {
-    await renderWithGuideSighting(await startLockedDevice());
+    await renderAppWithGuideSighting(await startLockedDevice());
 
     await pressControls(...controlNames);
 
@@ -175,7 +173,7 @@ describe("changes that require guide mode", () => {
   });
 
   it("deletes a guide's sighting while unlocked", async () => {
-    const device = await renderWithGuideSighting(await startUnlockedDevice());
+    const device = await renderAppWithGuideSighting(await startUnlockedDevice());
 
     await pressControls("My Sightings", "Delete Gentoo Penguin", "Delete sighting");
 

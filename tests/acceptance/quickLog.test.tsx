@@ -1,5 +1,4 @@
 import { fireEvent, screen } from "@testing-library/react-native";
-
 import * as speciesImageModule from "../../app/components/Species/SpeciesImage";
 import { SECOND_MS } from "../../app/constants/units";
 import { startUnlockedDevice } from "../helpers/guideDevice";
@@ -12,6 +11,8 @@ import {
   renderApp,
   runAndFlush,
 } from "../helpers/renderApp";
+import { getSightings } from "../helpers/sightingRecords";
+import { clearStorageFault, fillDisk } from "../helpers/testDevice";
 
 let device;
 
@@ -19,10 +20,6 @@ beforeEach(async () => {
   device = await renderApp(await startUnlockedDevice());
   await pressControls("Guide", "Quick Log");
 });
-
-function getSightings() {
-  return device.records.sightings.getState().records;
-}
 
 function listTileNames() {
   return screen.getAllByTestId("quick-log-tile").map((tile) => tile.props.accessibilityLabel);
@@ -34,7 +31,9 @@ describe("acceptance check 6: a Quick Log tap adds a sighting, and Undo removes 
 
     await pressControls("Humpback Whale");
 
-    expect(getSightings()).toMatchObject([{ speciesId: "humpback-whale", count: 1, lat: -64.5, lon: -62.5 }]);
+    expect(getSightings(device)).toMatchObject([
+      { speciesId: "humpback-whale", count: 1, lat: -64.5, lon: -62.5 },
+    ]);
   });
 
   it("removes it on Undo within 5 seconds", async () => {
@@ -43,7 +42,7 @@ describe("acceptance check 6: a Quick Log tap adds a sighting, and Undo removes 
 
     await pressControls("Undo");
 
-    expect(getSightings()).toEqual([]);
+    expect(getSightings(device)).toEqual([]);
   });
 
   it("withdraws Undo after 5 seconds", async () => {
@@ -102,7 +101,7 @@ describe("a Quick Log tap", () => {
 
 describe("a failed Quick Log save", () => {
   beforeEach(async () => {
-    device.services.storageFaults.fault = { kind: "diskFull" };
+    fillDisk(device);
     await pressControls("Humpback Whale");
   });
 
@@ -113,11 +112,11 @@ describe("a failed Quick Log save", () => {
   });
 
   it("is stored by Retry", async () => {
-    device.services.storageFaults.fault = null;
+    clearStorageFault(device);
 
     await pressControls("Retry");
 
-    expect(getSightings()).toHaveLength(1);
+    expect(getSightings(device)).toHaveLength(1);
   });
 
   it("asks before the screen is left", async () => {
@@ -141,7 +140,7 @@ describe("the Quick Log count sheet", () => {
 
     await pressControls(...keyNames, "Log");
 
-    expect(getSightings()).toMatchObject([{ speciesId: "gentoo-penguin", count: expectedCount }]);
+    expect(getSightings(device)).toMatchObject([{ speciesId: "gentoo-penguin", count: expectedCount }]);
   });
 
   it("shows the count error above 9999", async () => {
@@ -158,6 +157,6 @@ describe("the Quick Log count sheet", () => {
 
     await pressControls("Ross Seal", "+1", "Log");
 
-    expect(getSightings()).toMatchObject([{ speciesId: "ross-seal", count: 1 }]);
+    expect(getSightings(device)).toMatchObject([{ speciesId: "ross-seal", count: 1 }]);
   });
 });

@@ -1,15 +1,10 @@
 import { screen, waitFor } from "@testing-library/react-native";
-
-import { getControl, pressControls, renderApp, runAndFlush } from "../helpers/renderApp";
 import { readFixtureFile } from "../helpers/fixtures";
-import {
-  getSightings,
-  logSighting,
-  logSightingWithPhoto,
-  snapshotPhotos,
-  startPopulatedDevice,
-} from "../helpers/syncRecords";
-import { startDevice, startDeviceWithVoyage } from "../helpers/testDevice";
+import { startPopulatedDevice } from "../helpers/populatedDevice";
+import { getControl, pressControls, renderApp, runAndFlush } from "../helpers/renderApp";
+import { getSightings, logSighting, logSightingWithPhoto } from "../helpers/sightingRecords";
+import { snapshotPhotos } from "../helpers/snapshots";
+import { fillDisk, startDevice, startDeviceWithVoyage } from "../helpers/testDevice";
 
 /** Presses the control `name`, and waits until the work that it starts has ended. */
 async function runTask(name) {
@@ -87,7 +82,7 @@ describe("Sync", () => {
 
   it("keeps the preview open after a failed import", async () => {
     const device = await openPreview(await startDevice(), readFixtureFile("sync.zip"));
-    device.services.storageFaults.fault = { kind: "diskFull" };
+    fillDisk(device);
 
     await runTask("Import");
 

@@ -1,5 +1,4 @@
 import { screen } from "@testing-library/react-native";
-
 import { OUTDOOR_THEME } from "../../app/constants/theme";
 import {
   fillField,
@@ -34,32 +33,32 @@ describe("acceptance check 3: a count of 0 blocks Save", () => {
 });
 
 describe("acceptance check 11: outdoor mode survives a restart", () => {
-  async function restartInOutdoorMode() {
+  async function restartAppInOutdoorMode() {
     const device = await renderApp();
     await pressControls("Outdoor mode");
     return restartApp(device);
   }
 
   it("keeps the switch on", async () => {
-    await restartInOutdoorMode();
+    await restartAppInOutdoorMode();
 
     expect(getControl("Outdoor mode")).toBeChecked();
   });
 
   it("renders black text at 1.25 times the size", async () => {
-    await restartInOutdoorMode();
+    await restartAppInOutdoorMode();
 
     expect(screen.getByText("Iceblink")).toHaveStyle({ color: OUTDOOR_THEME.colors.text, fontSize: 25 });
   });
 
   it("sets the screen to full brightness", async () => {
-    const { services } = await restartInOutdoorMode();
+    const { services } = await restartAppInOutdoorMode();
 
     expect(services.screenBrightness.isAtMaximum).toBe(true);
   });
 
   it("restores the brightness in the background", async () => {
-    const { services } = await restartInOutdoorMode();
+    const { services } = await restartAppInOutdoorMode();
 
     await runAndFlush(() => services.appLifecycle.setForeground(false));
 

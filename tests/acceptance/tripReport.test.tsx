@@ -1,6 +1,6 @@
 import { screen } from "@testing-library/react-native";
-
 import { TEST_GUIDE_PIN } from "../../dev/fixtures/guidePin";
+import { addCheckedLanding, addChecklist, addLanding } from "../helpers/landingRecords";
 import {
   advanceTime,
   getControl,
@@ -10,15 +10,9 @@ import {
   restartApp,
   runAndFlush,
 } from "../helpers/renderApp";
-import {
-  addCheckedLanding,
-  addChecklist,
-  addLanding,
-  addSightings,
-  addWhaleEncounter,
-} from "../helpers/reportRecords";
 import { getSharedFile, openSharedZip, parseCsv, readSharedText } from "../helpers/sharedFiles";
-import { startDeviceWithVoyage } from "../helpers/testDevice";
+import { addSightings, addWhaleEncounter } from "../helpers/sightingRecords";
+import { fillDisk, startDeviceWithVoyage } from "../helpers/testDevice";
 import { buildMeridianPoints } from "../helpers/trackFactories";
 
 const POSITION = { lat: -64.78, lon: -63 };
@@ -96,10 +90,16 @@ describe("Trip Report", () => {
     expect(screen.getByLabelText("Animals: 243")).toBeOnTheScreen();
   });
 
-  it("says that records have changed until it is generated again", async () => {
+  it("says that records have changed", async () => {
     const device = await openGeneratedReport();
     await runAndFlush(() => addSightings(device, { count: 7 }));
+
     expect(screen.getByText(STALE_NOTICE)).toBeOnTheScreen();
+  });
+
+  it("removes that notice when it is generated again", async () => {
+    const device = await openGeneratedReport();
+    await runAndFlush(() => addSightings(device, { count: 7 }));
 
     await pressControls("Generate again");
 
@@ -143,7 +143,7 @@ describe("Trip Report", () => {
 
   it("reports a full disk", async () => {
     const device = await openTripReport(await startRecordedVoyage());
-    device.services.storageFaults.fault = { kind: "diskFull" };
+    fillDisk(device);
 
     await pressControls("Generate report");
 

@@ -1,8 +1,14 @@
 import { randomUUID } from "node:crypto";
+import { UNOBSERVED_TASK } from "../../app/services/Files/taskControl";
 
 export const TEST_INSTANT = "2027-01-09T15:00:00.000Z";
 export const TEST_VOYAGE_ID = "00000000-0000-4000-8000-000000000001";
 const TEST_DEVICE_ID = "00000000-0000-4000-8000-00000000000a";
+
+/** The note of regression case R2. */
+export const MARKUP_NOTE = '=1+1 🐧 "close"\n<b>very</b>';
+
+export const CANCELLED_TASK = { ...UNOBSERVED_TASK, isCancelled: () => true };
 
 export function buildSyncFields(overrides = {}) {
   return {

@@ -1,5 +1,6 @@
 import { createStores } from "../../app/stores/createStores";
 import { createFakeServices } from "../../dev/fakes/createFakeServices";
+import { createMemoryFileStorage } from "../../dev/fakes/memoryFileStorage";
 import { buildVoyageContent } from "./factories";
 
 /** Starts a process on `services`. Passing the services of an earlier device simulates a restart. */
@@ -29,4 +30,22 @@ export async function startDeviceWithVoyage(voyageOverrides = {}) {
 export function restartDevice({ services }) {
   services.storageFaults.fault = null;
   return startDevice(services);
+}
+
+/** Launches a new process on a copy of the disk and the secure storage of `device`. */
+export function cloneDevice(device, fault = null) {
+  const files = [...device.services.disk.files].map(([path, bytes]) => [path, bytes.slice()]);
+  const services = createFakeServices(createMemoryFileStorage(new Map(files)));
+  services.secureStorage.items = new Map(device.services.secureStorage.items);
+  services.cryptoProvider = { ...services.cryptoProvider };
+  services.storageFaults.fault = fault;
+  return startDevice(services);
+}
+
+export function fillDisk({ services }) {
+  services.storageFaults.fault = { kind: "diskFull" };
+}
+
+export function clearStorageFault({ services }) {
+  services.storageFaults.fault = null;
 }

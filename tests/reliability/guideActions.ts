@@ -1,5 +1,4 @@
 import assert from "node:assert/strict";
-
 import { BUNDLED_SITES } from "../../app/content/bundledSites";
 import { CHECKLIST_TEMPLATES } from "../../app/content/checklistTemplates";
 import {
@@ -27,8 +26,9 @@ import {
 } from "../../app/stores/scheduleActions";
 import { removeSiteEdit, saveSite } from "../../app/stores/siteActions";
 import { OTHER_GUIDE_PIN, TEST_GUIDE_PIN } from "../../dev/fixtures/guidePin";
-import { addWhaleEncounter, generateReport } from "../helpers/reportRecords";
-import { addScheduleItem, getSightings } from "../helpers/syncRecords";
+import { generateReport } from "../helpers/generateReport";
+import { addScheduleItem } from "../helpers/landingRecords";
+import { addWhaleEncounter, getSightings } from "../helpers/sightingRecords";
 
 const [BUNDLED_SITE] = BUNDLED_SITES;
 const DINNER_FIELDS = { date: "2027-01-09", time: "19:30", title: "Dinner", type: "meal", status: "planned" };
@@ -48,16 +48,16 @@ function recordReturningBoat(device) {
 
 export const GUIDE_ACTIONS = {
   "setting the PIN": {
-    prepare: ({ stores }) => stores.guide.clearPin(),
-    run: ({ stores }) => stores.guide.setPin(TEST_GUIDE_PIN),
+    prepareInput: ({ stores }) => stores.guide.clearPin(),
+    runAction: ({ stores }) => stores.guide.setPin(TEST_GUIDE_PIN),
   },
   "resetting a forgotten PIN": {
-    prepare: ({ stores }) => stores.guide.changePin(TEST_GUIDE_PIN, OTHER_GUIDE_PIN),
-    run: ({ stores }) => stores.guide.resetForgottenPin(),
+    prepareInput: ({ stores }) => stores.guide.changePin(TEST_GUIDE_PIN, OTHER_GUIDE_PIN),
+    runAction: ({ stores }) => stores.guide.resetForgottenPin(),
   },
-  "switching biometric unlock on": { run: ({ stores }) => stores.guide.setBiometricUnlock(true) },
+  "switching biometric unlock on": { runAction: ({ stores }) => stores.guide.setBiometricUnlock(true) },
   "a Quick Log tap": {
-    async run(device) {
+    async runAction(device) {
       const quickLog = createQuickLogStore(device);
       // The undo timeout would outlive the test.
       jest.useFakeTimers();
@@ -66,80 +66,86 @@ export const GUIDE_ACTIONS = {
     },
   },
   "undoing a Quick Log tap": {
-    prepare: (device) => getSightings(device)[0],
-    run(device, sighting) {
+    prepareInput: (device) => getSightings(device)[0],
+    runAction(device, sighting) {
       const quickLog = createQuickLogStore(device);
       quickLog.setState({ undoableSightings: [sighting] });
       return quickLog.undoLatestSighting();
     },
   },
   "adding a schedule item": {
-    run: ({ records, services }) =>
+    runAction: ({ records, services }) =>
       saveScheduleItem(records, services.cryptoProvider.createUuid(), DINNER_FIELDS),
   },
   "editing a schedule item": {
-    prepare: getLanding,
-    run: ({ records }, landing) => saveScheduleItem(records, landing.id, { ...landing, time: "16:00" }),
+    prepareInput: getLanding,
+    runAction: ({ records }, landing) => saveScheduleItem(records, landing.id, { ...landing, time: "16:00" }),
   },
   "moving a schedule item": {
-    prepare: (device) => addScheduleItem(device, { ...DINNER_FIELDS, sortOrder: 1 }),
-    run: ({ records }, dinner) => moveScheduleItem(records, dinner.id, 0),
+    prepareInput: (device) => addScheduleItem(device, { ...DINNER_FIELDS, sortOrder: 1 }),
+    runAction: ({ records }, dinner) => moveScheduleItem(records, dinner.id, 0),
   },
   "marking a schedule item done": {
-    prepare: getLanding,
-    run: ({ records }, { id }) => setScheduleItemDone(records, id, true),
+    prepareInput: getLanding,
+    runAction: ({ records }, { id }) => setScheduleItemDone(records, id, true),
   },
   "copying a day": {
-    prepare: getLanding,
-    run: ({ records, services }, landing) =>
+    prepareInput: getLanding,
+    runAction: ({ records, services }, landing) =>
       copyScheduleItems(records, [landing], "2027-01-10", services.cryptoProvider.createUuid),
   },
-  "deleting a landing with its checklist": { prepare: getRunId, run: deleteScheduleItem },
-  "saving a site": { run: editSite },
-  "restoring a site": { prepare: editSite, run: ({ stores }) => removeSiteEdit(stores, BUNDLED_SITE.id) },
+  "deleting a landing with its checklist": { prepareInput: getRunId, runAction: deleteScheduleItem },
+  "saving a site": { runAction: editSite },
+  "restoring a site": {
+    prepareInput: editSite,
+    runAction: ({ stores }) => removeSiteEdit(stores, BUNDLED_SITE.id),
+  },
   "starting a checklist": {
-    prepare: addScheduleItem,
-    run: ({ stores }, landing) => startChecklistRun(stores, landing),
+    prepareInput: addScheduleItem,
+    runAction: ({ stores }, landing) => startChecklistRun(stores, landing),
   },
-  "starting an unplanned landing": { run: (device) => startUnplannedLanding(device, BUNDLED_SITE) },
+  "starting an unplanned landing": { runAction: (device) => startUnplannedLanding(device, BUNDLED_SITE) },
   "changing a checklist's template": {
-    prepare: clearTick,
-    run: (device) => changeRunTemplate(device, getRunId(device), CHECKLIST_TEMPLATES[1]),
+    prepareInput: clearTick,
+    runAction: (device) => changeRunTemplate(device, getRunId(device), CHECKLIST_TEMPLATES[1]),
   },
-  "ticking a check": { prepare: clearTick, run: (device) => tickChecklistItem(device, getItemKey(device)) },
+  "ticking a check": {
+    prepareInput: clearTick,
+    runAction: (device) => tickChecklistItem(device, getItemKey(device)),
+  },
   "skipping a check": {
-    prepare: clearTick,
-    run: (device) => skipChecklistItem(device, getItemKey(device), "No water"),
+    prepareInput: clearTick,
+    runAction: (device) => skipChecklistItem(device, getItemKey(device), "No water"),
   },
-  "removing a tick": { run: clearTick },
+  "removing a tick": { runAction: clearTick },
   "completing a checklist": {
-    prepare: recordReturningBoat,
-    run: (device) => completeChecklistRun(device, getRunId(device)),
+    prepareInput: recordReturningBoat,
+    runAction: (device) => completeChecklistRun(device, getRunId(device)),
   },
   "reopening a checklist": {
-    async prepare(device) {
+    async prepareInput(device) {
       await recordReturningBoat(device);
       await completeChecklistRun(device, getRunId(device));
     },
-    run: (device) => reopenChecklistRun(device, getRunId(device)),
+    runAction: (device) => reopenChecklistRun(device, getRunId(device)),
   },
-  "deleting a checklist": { prepare: getRunId, run: deleteChecklistRun },
-  "recording a boat": { run: recordReturningBoat },
+  "deleting a checklist": { prepareInput: getRunId, runAction: deleteChecklistRun },
+  "recording a boat": { runAction: recordReturningBoat },
   "deleting a boat": {
-    prepare: ({ records }) => getFirstRecord(records.headcounts),
-    run: deleteHeadcountEntry,
+    prepareInput: ({ records }) => getFirstRecord(records.headcounts),
+    runAction: deleteHeadcountEntry,
   },
   "marking duplicates": {
-    prepare: (device) => addWhaleEncounter(device, [2, 3]),
-    run: ({ records }, sightingIds) => markDuplicates(records, sightingIds),
+    prepareInput: (device) => addWhaleEncounter(device, [2, 3]),
+    runAction: ({ records }, sightingIds) => markDuplicates(records, sightingIds),
   },
   "unmarking duplicates": {
-    async prepare(device) {
+    async prepareInput(device) {
       const sightingIds = await addWhaleEncounter(device, [2, 3]);
       await markDuplicates(device.records, sightingIds);
       return sightingIds;
     },
-    run: ({ records }, sightingIds) => unmarkDuplicates(records, sightingIds),
+    runAction: ({ records }, sightingIds) => unmarkDuplicates(records, sightingIds),
   },
-  "regenerating the report": { prepare: generateReport, run: generateReport },
+  "regenerating the report": { prepareInput: generateReport, runAction: generateReport },
 };

@@ -12,7 +12,7 @@ const RECORD_STORE_NAMES = [
 ];
 const DOCUMENT_STORE_NAMES = ["sightingDraft", "planIssueTimes", "report"];
 
-function keyById(prefix, items) {
+function toKeyedEntries(prefix, items) {
   return items.map((item) => [`${prefix}/${item.id}`, item]);
 }
 
@@ -29,13 +29,13 @@ async function readVoyageState({ stores, services }, voyageId) {
     missingPhotos: referencedPaths.filter((path) => !storedPaths.includes(path)),
     entries: [
       ...RECORD_STORE_NAMES.flatMap((name) =>
-        keyById(`${voyageId}/${name}`, records[name].getState().records),
+        toKeyedEntries(`${voyageId}/${name}`, records[name].getState().records),
       ),
       ...DOCUMENT_STORE_NAMES.map((name) => [
         `${voyageId}/${name}`,
         records[name].getState().value ?? undefined,
       ]),
-      ...keyById(`${voyageId}/track`, records.track.getState().points),
+      ...toKeyedEntries(`${voyageId}/track`, records.track.getState().points),
       ...storedPaths.map((path) => [path, Buffer.from(services.disk.files.get(path)).toString()]),
     ],
   };
@@ -61,8 +61,8 @@ export async function readDeviceState(device) {
   };
   const entries = [
     ...Object.entries(effectiveSettings),
-    ...keyById("voyages", voyages.getState().voyages),
-    ...keyById("sites", siteEdits.getState().records),
+    ...toKeyedEntries("voyages", voyages.getState().voyages),
+    ...toKeyedEntries("sites", siteEdits.getState().records),
     ...voyageStates.flatMap((state) => state.entries),
   ];
   return {

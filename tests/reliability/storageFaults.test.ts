@@ -1,11 +1,11 @@
-import { startPopulatedDevice } from "../helpers/syncRecords";
+import { startPopulatedDevice } from "../helpers/populatedDevice";
 import { EXCHANGE_ACTIONS } from "./exchangeActions";
 import { GUIDE_ACTIONS } from "./guideActions";
-import { injectAtEachOperation, listChangedKeys } from "./injectFaults";
+import { injectFaultAtEachOperation, listChangedKeys } from "./injectFaults";
 import { TRAVELLER_ACTIONS } from "./travellerActions";
 
-// An action runs on startPopulatedDevice. `run(device, input)` rejects unless the app confirms the change to the
-// user; the optional `prepare(device)` runs first, without faults, and returns `input`.
+// An action runs on startPopulatedDevice. `runAction(device, input)` rejects unless the app confirms the change to the
+// user; the optional `prepareInput(device)` runs first, without faults, and returns `input`.
 const ACTIONS = Object.entries({ ...TRAVELLER_ACTIONS, ...GUIDE_ACTIONS, ...EXCHANGE_ACTIONS });
 
 let baseDevice;
@@ -19,7 +19,7 @@ describe.each(["diskFull", "termination"])("%s at each file operation", (kind) =
     let result;
 
     beforeAll(async () => {
-      result = await injectAtEachOperation(baseDevice, action, kind);
+      result = await injectFaultAtEachOperation(baseDevice, action, kind);
       if (result.operationCount === 0) throw new Error("operationCount is 0: the action writes nothing");
     });
 

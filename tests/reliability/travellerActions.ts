@@ -1,5 +1,4 @@
 import assert from "node:assert/strict";
-
 import { storePhoto } from "../../app/services/Photos/photoFiles";
 import { createDiaryDraftStore } from "../../app/stores/createDiaryDraftStore";
 import {
@@ -8,7 +7,7 @@ import {
   removeDraftPhoto,
 } from "../../app/stores/sightingDraftActions";
 import { buildPositionFix, buildSightingDraft, buildVoyageContent } from "../helpers/factories";
-import { getSightings } from "../helpers/syncRecords";
+import { getSightings } from "../helpers/sightingRecords";
 
 const NEXT_FIX = buildPositionFix({ lat: -64.9, recordedAt: "2027-01-09T15:30:00.000Z" });
 
@@ -30,58 +29,62 @@ async function createNextVoyage({ stores, voyage }) {
 }
 
 export const TRAVELLER_ACTIONS = {
-  "creating a voyage": { run: createNextVoyage },
+  "creating a voyage": { runAction: createNextVoyage },
   "editing a voyage": {
-    run: ({ stores, voyage }) => stores.voyages.updateVoyage(voyage.id, { name: "Ross Sea" }),
+    runAction: ({ stores, voyage }) => stores.voyages.updateVoyage(voyage.id, { name: "Ross Sea" }),
   },
   "opening a past voyage": {
-    prepare: createNextVoyage,
-    run: ({ stores }, voyageId) => stores.voyages.activateVoyage(voyageId),
+    prepareInput: createNextVoyage,
+    runAction: ({ stores }, voyageId) => stores.voyages.activateVoyage(voyageId),
   },
   "deleting a past voyage": {
-    prepare: createNextVoyage,
-    run: ({ stores }, voyageId) => stores.voyages.deleteVoyage(voyageId),
+    prepareInput: createNextVoyage,
+    runAction: ({ stores }, voyageId) => stores.voyages.deleteVoyage(voyageId),
   },
-  "deleting the active voyage": { run: ({ stores, voyage }) => stores.voyages.deleteVoyage(voyage.id) },
-  "changing the units": { run: ({ stores }) => stores.settings.updateSettings({ units: "metric" }) },
-  "switching outdoor mode on": { run: ({ stores }) => stores.settings.applySettings({ outdoorMode: true }) },
-  "switching Tracking on": { run: ({ stores }) => stores.position.setTracking(true) },
-  "switching background tracking on": { run: ({ stores }) => stores.position.setBackgroundTracking(true) },
+  "deleting the active voyage": { runAction: ({ stores, voyage }) => stores.voyages.deleteVoyage(voyage.id) },
+  "changing the units": { runAction: ({ stores }) => stores.settings.updateSettings({ units: "metric" }) },
+  "switching outdoor mode on": {
+    runAction: ({ stores }) => stores.settings.applySettings({ outdoorMode: true }),
+  },
+  "switching Tracking on": { runAction: ({ stores }) => stores.position.setTracking(true) },
+  "switching background tracking on": {
+    runAction: ({ stores }) => stores.position.setBackgroundTracking(true),
+  },
   "storing a fix": {
-    prepare: ({ stores }) => stores.position.setTracking(true),
-    async run({ stores }) {
+    prepareInput: ({ stores }) => stores.position.setTracking(true),
+    async runAction({ stores }) {
       await stores.receiveBackgroundFixes([NEXT_FIX]);
       assert.equal(stores.position.getState().hasTrackSaveFailed, false);
     },
   },
   "typing in the Sighting Form": {
-    prepare: storeDraftWithPhoto,
-    run: (device, draft) => storeDraft(device, { ...draft, note: "Feeding" }),
+    prepareInput: storeDraftWithPhoto,
+    runAction: (device, draft) => storeDraft(device, { ...draft, note: "Feeding" }),
   },
-  "adding a photo to a draft": { prepare: storeDraft, run: storeDraftWithPhoto },
+  "adding a photo to a draft": { prepareInput: storeDraft, runAction: storeDraftWithPhoto },
   "removing a photo from a draft": {
-    prepare: storeDraftWithPhoto,
-    run: ({ services, records }, draft) =>
+    prepareInput: storeDraftWithPhoto,
+    runAction: ({ services, records }, draft) =>
       removeDraftPhoto(services.fileStorage, records, draft, draft.photos[0]),
   },
   "discarding a draft": {
-    prepare: storeDraftWithPhoto,
-    run: ({ services, records }, draft) => discardSightingDraft(services.fileStorage, records, draft),
+    prepareInput: storeDraftWithPhoto,
+    runAction: ({ services, records }, draft) => discardSightingDraft(services.fileStorage, records, draft),
   },
   "saving a sighting with a photo": {
-    prepare: storeDraftWithPhoto,
-    run: ({ stores }, draft) => commitSightingDraft(stores, draft),
+    prepareInput: storeDraftWithPhoto,
+    runAction: ({ stores }, draft) => commitSightingDraft(stores, draft),
   },
   "replacing a sighting's photo": {
-    prepare: (device) => storeDraftWithPhoto(device, { sightingId: getSightings(device)[0].id }),
-    run: ({ stores }, draft) => commitSightingDraft(stores, draft),
+    prepareInput: (device) => storeDraftWithPhoto(device, { sightingId: getSightings(device)[0].id }),
+    runAction: ({ stores }, draft) => commitSightingDraft(stores, draft),
   },
   "deleting a sighting": {
-    prepare: (device) => getSightings(device)[0].id,
-    run: ({ records }, sightingId) => records.sightings.deleteSighting(sightingId, "guide"),
+    prepareInput: (device) => getSightings(device)[0].id,
+    runAction: ({ records }, sightingId) => records.sightings.deleteSighting(sightingId, "guide"),
   },
   "writing a diary note": {
-    async run({ records }) {
+    async runAction({ records }) {
       const drafts = createDiaryDraftStore(records);
       drafts.changeText("2027-01-09", "Whales at breakfast");
       await drafts.saveDrafts();

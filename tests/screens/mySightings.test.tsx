@@ -1,14 +1,12 @@
 import { fireEvent, screen } from "@testing-library/react-native";
-
-import { buildSightingContent } from "../helpers/factories";
 import { pressControls, renderApp, restartApp, runAndFlush } from "../helpers/renderApp";
+import { logSighting } from "../helpers/sightingRecords";
 import { startDeviceWithVoyage } from "../helpers/testDevice";
 
 describe("My Sightings", () => {
   async function renderList(...sightingOverrides) {
     const device = await startDeviceWithVoyage();
-    for (const overrides of sightingOverrides)
-      await device.records.sightings.addRecord(buildSightingContent(overrides));
+    for (const overrides of sightingOverrides) await logSighting(device, overrides);
     await renderApp(device);
     await pressControls("My Sightings");
     return device;

@@ -1,5 +1,4 @@
 import { fireEvent, screen } from "@testing-library/react-native";
-
 import { MINUTE_MS } from "../../app/constants/units";
 import { BUNDLED_SITES } from "../../app/content/bundledSites";
 import {
@@ -14,6 +13,7 @@ import {
   runAndFlush,
 } from "../helpers/renderApp";
 import { editItem, getDayTitles, getItem, startDeviceWithSchedule } from "../helpers/scheduleDevice";
+import { fillDisk } from "../helpers/testDevice";
 
 const LANDING_ROW = "Edit 15:00 Landing";
 
@@ -82,7 +82,7 @@ describe("Schedule", () => {
   it("keeps the editor's input when the disk is full", async () => {
     await pressControls("Add item");
     await fillField("Title", "Glacier walk");
-    device.services.storageFaults.fault = { kind: "diskFull" };
+    fillDisk(device);
     await pressControls("Save item");
 
     expect(screen.getByText("Couldn't save")).toBeOnTheScreen();

@@ -1,6 +1,5 @@
 import { screen } from "@testing-library/react-native";
 import { BackHandler } from "react-native";
-
 import { getVoyagePath } from "../../app/services/Storage/storagePaths";
 import { buildVoyageContent } from "../helpers/factories";
 import { openMap } from "../helpers/mapScreen";
@@ -88,7 +87,7 @@ describe("Home", () => {
     return device;
   }
 
-  async function renderWithPhoneOffset(offsetMinutes, voyageOverrides = {}) {
+  async function renderAppWithPhoneOffset(offsetMinutes, voyageOverrides = {}) {
     const device = await startDeviceWithVoyage(voyageOverrides);
     device.services.clock.setUtcOffsetMinutes(offsetMinutes);
     return renderApp(device);
@@ -131,7 +130,7 @@ describe("Home", () => {
   });
 
   it("adopts the phone's new offset as ship time", async () => {
-    await renderWithPhoneOffset(-120);
+    await renderAppWithPhoneOffset(-120);
 
     await pressControls("13:00, as on my phone");
 
@@ -139,7 +138,7 @@ describe("Home", () => {
   });
 
   it("asks about an offset only once", async () => {
-    const device = await renderWithPhoneOffset(-120);
+    const device = await renderAppWithPhoneOffset(-120);
     await pressControls("12:00, keep ship time");
 
     await restartApp(device);
@@ -148,7 +147,7 @@ describe("Home", () => {
   });
 
   it("does not ask about ship time after the voyage", async () => {
-    await renderWithPhoneOffset(660, { endDate: "2027-01-08" });
+    await renderAppWithPhoneOffset(660, { endDate: "2027-01-08" });
 
     expect(screen.queryByText("What time is it on board?")).toBeNull();
   });

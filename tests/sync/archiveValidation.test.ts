@@ -1,5 +1,4 @@
 import JSZip from "jszip";
-
 import {
   MAX_IMPORT_FILE_BYTES,
   MAX_RECORD_COUNT,
@@ -9,8 +8,9 @@ import {
 import { parseSyncPayload } from "../../app/domain/Sync/validatePayload";
 import { buildExportPayload } from "../../app/stores/buildExportPayload";
 import { TEST_INSTANT } from "../helpers/factories";
+import { startPopulatedDevice } from "../helpers/populatedDevice";
+import { snapshotDisk, snapshotPhotos, snapshotRecords } from "../helpers/snapshots";
 import { editArchive, exportFile, importFile } from "../helpers/syncFiles";
-import { snapshotDisk, snapshotPhotos, snapshotRecords, startPopulatedDevice } from "../helpers/syncRecords";
 import { startDevice, startDeviceWithVoyage } from "../helpers/testDevice";
 
 let teamFile;
@@ -25,7 +25,7 @@ function buildZip(contentsByName) {
   return zip.generateAsync({ type: "uint8array", compression: "DEFLATE" });
 }
 
-async function zipAgain(mapEntry) {
+async function repackTeamFile(mapEntry) {
   const entries = Object.values((await JSZip.loadAsync(teamFile)).files);
   return buildZip(
     Object.assign({}, ...entries.map((entry) => mapEntry(entry.name, entry.async("uint8array")))),
@@ -58,7 +58,7 @@ it.each([
   const [expectedDevice, device] = [await startDevice(), await startDevice()];
   await importFile(expectedDevice, teamFile);
 
-  await importFile(device, await zipAgain(mapEntry));
+  await importFile(device, await repackTeamFile(mapEntry));
 
   expect(snapshotRecords(device)).toEqual(snapshotRecords(expectedDevice));
   expect(snapshotPhotos(device)).toEqual(snapshotPhotos(expectedDevice));
@@ -113,11 +113,11 @@ it.each([
   ],
 ])("refuses %s as %s and changes no file (R19)", async (_, reason, buildFile) => {
   const device = await startDeviceWithVoyage();
-  const diskBefore = snapshotDisk(device);
+  const initialDisk = snapshotDisk(device);
 
   await expect(importFile(device, await buildFile())).rejects.toMatchObject({ reason });
 
-  expect(snapshotDisk(device)).toEqual(diskBefore);
+  expect(snapshotDisk(device)).toEqual(initialDisk);
 });
 
 it("validates a payload that arrives without a zip", async () => {

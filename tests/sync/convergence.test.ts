@@ -1,16 +1,10 @@
 import fc from "fast-check";
-
 import { HOUR_MS, MINUTE_MS } from "../../app/constants/units";
+import { startUnlockedDevice } from "../helpers/guideDevice";
+import { addChecklistEntry, addChecklistRun, addScheduleItem, addSite } from "../helpers/landingRecords";
+import { logSighting } from "../helpers/sightingRecords";
+import { snapshotRecords } from "../helpers/snapshots";
 import { exportFile, importFile, sendFile } from "../helpers/syncFiles";
-import {
-  addScheduleItem,
-  addSite,
-  logSighting,
-  setChecklistEntry,
-  snapshotRecords,
-  startChecklistRun,
-  startGuideDevice,
-} from "../helpers/syncRecords";
 
 const SEED = 20270109;
 const DEVICE_PAIRS = [
@@ -22,16 +16,16 @@ const DEVICE_PAIRS = [
   [2, 1],
 ];
 
-/** Applies `action` to the id of the record that `value` selects, if `store` has any. */
-async function applyToRecord(store, value, action) {
+/** Applies `action` to the id of the record that `value` selects, unless `store` is empty. */
+async function applyActionToRecord(store, value, action) {
   const { records } = store.getState();
   if (records.length > 0) await action(records[value % records.length].id);
 }
 
 const editRecord = (store, value, changes) =>
-  applyToRecord(store, value, (id) => store.updateRecord(id, changes));
+  applyActionToRecord(store, value, (id) => store.updateRecord(id, changes));
 const deleteRecord = (store, value) =>
-  applyToRecord(store, value, (id) => store.deleteRecord(id, { role: "guide" }));
+  applyActionToRecord(store, value, (id) => store.deleteRecord(id, { role: "guide" }));
 
 const ACTIONS = {
   addSighting: (device, value) => logSighting(device, { loggedBy: "guide", count: value }),
@@ -44,10 +38,12 @@ const ACTIONS = {
   editSite: ({ stores }, value) => editRecord(stores.siteEdits, value, { notes: `Note ${value}` }),
   deleteSite: ({ stores }, value) => deleteRecord(stores.siteEdits, value),
   startRun: (device, value) =>
-    applyToRecord(device.records.schedule, value, (id) => startChecklistRun(device, id)),
+    applyActionToRecord(device.records.schedule, value, (id) => addChecklistRun(device, id)),
   completeRun: ({ records }, value) => editRecord(records.checklistRuns, value, { state: "completed" }),
   setEntry: (device, value) =>
-    applyToRecord(device.records.schedule, value, (id) => setChecklistEntry(device, id, value > 50)),
+    applyActionToRecord(device.records.schedule, value, (id) =>
+      addChecklistEntry(device, id, { checked: value > 50 }),
+    ),
   renameVoyage: ({ stores, voyage }, value) =>
     stores.voyages.updateVoyage(voyage.id, { name: `Voyage ${value}` }),
 };
@@ -72,7 +68,7 @@ const exchangeOrderArbitrary = fc.shuffledSubarray(DEVICE_PAIRS, { minLength: DE
 /** Three devices with separately created voyages, which share one sighting, schedule item and site. */
 async function startTeam(clockSkewsMs) {
   const devices = await Promise.all(
-    clockSkewsMs.map((_, index) => startGuideDevice({ name: `Phone ${index}` })),
+    clockSkewsMs.map((_, index) => startUnlockedDevice({ name: `Phone ${index}` })),
   );
   const [leader, ...colleagues] = devices;
   await Promise.all([logSighting(leader), addScheduleItem(leader), addSite(leader)]);

@@ -1,13 +1,9 @@
 import { readPinRecord } from "../../app/services/Guide/pinStorage";
-import { buildSightingContent, buildTrackPoint } from "../helpers/factories";
+import { buildTrackPoint } from "../helpers/factories";
+import { DIARY_TEXT, startPopulatedDevice } from "../helpers/populatedDevice";
+import { getSightings, logSighting } from "../helpers/sightingRecords";
+import { snapshotPhotos } from "../helpers/snapshots";
 import { exportFile, importFile, openFile, readArchiveText, sendFile } from "../helpers/syncFiles";
-import {
-  DIARY_TEXT,
-  getSightings,
-  logSighting,
-  snapshotPhotos,
-  startPopulatedDevice,
-} from "../helpers/syncRecords";
 import { restartDevice, startDevice, startDeviceWithVoyage } from "../helpers/testDevice";
 
 const SYNC_KINDS = ["traveller", "guide", "team"];
@@ -128,7 +124,7 @@ it.each([
   async (kind, expectedCount) => {
     const device = await startDeviceWithVoyage({ startDate: "2027-01-05" });
     const homeFields = { observedAt: "2026-12-20T12:00:00.000Z", lat: 51.5, lon: -0.1, loggedBy: "guide" };
-    await device.records.sightings.addRecord(buildSightingContent(homeFields));
+    await logSighting(device, homeFields);
 
     expect((await exportRecords(device, kind)).sightings).toHaveLength(expectedCount);
   },

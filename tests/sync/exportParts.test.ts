@@ -1,5 +1,4 @@
 import { randomBytes, randomUUID } from "node:crypto";
-
 import { MAX_PART_BYTES } from "../../app/constants/syncLimits";
 import { UNOBSERVED_TASK } from "../../app/services/Files/taskControl";
 import { getVoyagePath } from "../../app/services/Storage/storagePaths";
@@ -7,8 +6,10 @@ import { planExportWithPhotos, shareExportPart } from "../../app/services/Sync/e
 import { writeArchive } from "../../app/services/Sync/writeArchive";
 import { buildExportPayload } from "../../app/stores/buildExportPayload";
 import { buildSighting, TEST_INSTANT } from "../helpers/factories";
+import { writeDiaryNote } from "../helpers/populatedDevice";
+import { getSightings } from "../helpers/sightingRecords";
+import { snapshotPhotos, snapshotRecords } from "../helpers/snapshots";
 import { importFile } from "../helpers/syncFiles";
-import { getSightings, snapshotPhotos, snapshotRecords, writeDiaryNote } from "../helpers/syncRecords";
 import { startDevice, startDeviceWithVoyage } from "../helpers/testDevice";
 
 /** Every photo shares these bytes, so that the test's own memory stays small. */

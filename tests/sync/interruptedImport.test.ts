@@ -1,26 +1,16 @@
-import { TaskCancelledError, UNOBSERVED_TASK } from "../../app/services/Files/taskControl";
+import { TaskCancelledError } from "../../app/services/Files/taskControl";
 import { ignoreError } from "../../app/utils/ignoreError";
+import { CANCELLED_TASK } from "../helpers/factories";
+import { startPopulatedDevice } from "../helpers/populatedDevice";
+import { getSightings, logSightingWithPhoto } from "../helpers/sightingRecords";
+import { snapshotDisk, snapshotPhotos, snapshotRecords } from "../helpers/snapshots";
 import { exportFile, importFile, openFile } from "../helpers/syncFiles";
-import {
-  getSightings,
-  logSightingWithPhoto,
-  snapshotDisk,
-  snapshotPhotos,
-  snapshotRecords,
-  startPopulatedDevice,
-} from "../helpers/syncRecords";
-import { restartDevice, startDevice, startDeviceWithVoyage } from "../helpers/testDevice";
-import { createFakeServices } from "../../dev/fakes/createFakeServices";
-import { createMemoryFileStorage } from "../../dev/fakes/memoryFileStorage";
+import { cloneDevice, restartDevice, startDevice, startDeviceWithVoyage } from "../helpers/testDevice";
 
 async function startDeviceWithSighting() {
   const device = await startDeviceWithVoyage();
   await logSightingWithPhoto(device);
   return device;
-}
-
-function cloneDevice(device) {
-  return startDevice(createFakeServices(createMemoryFileStorage(snapshotDisk(device))));
 }
 
 describe.each([
@@ -73,15 +63,15 @@ describe.each([
 
   it("changes no file when it is cancelled (R15)", async () => {
     const device = await startReceiver();
-    const diskBefore = snapshotDisk(device);
+    const initialDisk = snapshotDisk(device);
     const { applyImport, defaultOptions } = await openFile(
       device,
       await exportFile(await startPopulatedDevice(), "team"),
     );
 
-    const result = applyImport(defaultOptions, { ...UNOBSERVED_TASK, isCancelled: () => true });
+    const result = applyImport(defaultOptions, CANCELLED_TASK);
 
     await expect(result).rejects.toThrow(TaskCancelledError);
-    expect(snapshotDisk(device)).toEqual(diskBefore);
+    expect(snapshotDisk(device)).toEqual(initialDisk);
   });
 });

@@ -1,18 +1,13 @@
 import { HOUR_MS } from "../../app/constants/units";
+import { DIARY_TEXT, startPopulatedDevice, writeDiaryNote } from "../helpers/populatedDevice";
+import { getSightings } from "../helpers/sightingRecords";
+import { snapshotPhotos, snapshotRecords } from "../helpers/snapshots";
 import { exportFile, importFile, openFile, sendFile } from "../helpers/syncFiles";
-import {
-  DIARY_TEXT,
-  getSightings,
-  snapshotPhotos,
-  snapshotRecords,
-  startPopulatedDevice,
-  writeDiaryNote,
-} from "../helpers/syncRecords";
 import { restartDevice, startDevice, startDeviceWithVoyage } from "../helpers/testDevice";
 
 const NO_CHECKLISTS = { checklistRuns: [], checklistEntries: [], headcounts: [] };
 
-async function restoreOverDiaryNote(text) {
+async function restoreJourneyOverDiaryNote(text) {
   const bytes = await exportFile(await startPopulatedDevice(), "journey");
   const device = await startDeviceWithVoyage();
   device.services.clock.advanceTime(HOUR_MS);
@@ -34,13 +29,13 @@ it("restores equal records and photo bytes on an erased phone, without a PIN (R1
 
 it("restores a deleted voyage while guide mode is locked", async () => {
   const device = await startPopulatedDevice();
-  const [recordsBefore, bytes] = [snapshotRecords(device), await exportFile(device, "journey")];
+  const [initialRecords, bytes] = [snapshotRecords(device), await exportFile(device, "journey")];
   await device.stores.voyages.deleteVoyage(device.voyage.id);
   device.stores.guide.lockGuideMode();
 
   await importFile(device, bytes);
 
-  expect(snapshotRecords(device)).toEqual({ ...recordsBefore, ...NO_CHECKLISTS });
+  expect(snapshotRecords(device)).toEqual({ ...initialRecords, ...NO_CHECKLISTS });
 });
 
 it("keeps the journey's imported sightings marked as imported", async () => {
@@ -79,7 +74,7 @@ it("defaults to No for another device's journey on a phone with a voyage", async
 });
 
 it("keeps both texts where diary notes conflict", async () => {
-  const { device } = await restoreOverDiaryNote("Written on the new phone");
+  const { device } = await restoreJourneyOverDiaryNote("Written on the new phone");
 
   expect(snapshotRecords(device).diary).toMatchObject([
     { text: `${DIARY_TEXT}\n\nWritten on the new phone` },
@@ -87,10 +82,10 @@ it("keeps both texts where diary notes conflict", async () => {
 });
 
 it("does not repeat a diary text in a second restore", async () => {
-  const { device, bytes } = await restoreOverDiaryNote("Written on the new phone");
-  const diaryBefore = snapshotRecords(device).diary;
+  const { device, bytes } = await restoreJourneyOverDiaryNote("Written on the new phone");
+  const initialDiary = snapshotRecords(device).diary;
 
   await importFile(device, bytes, { isOwnJourney: true });
 
-  expect(snapshotRecords(device).diary).toEqual(diaryBefore);
+  expect(snapshotRecords(device).diary).toEqual(initialDiary);
 });

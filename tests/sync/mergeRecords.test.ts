@@ -1,21 +1,15 @@
 import { HOUR_MS } from "../../app/constants/units";
+import { startLockedDevice, startUnlockedDevice } from "../helpers/guideDevice";
+import { addChecklistRun, addScheduleItem } from "../helpers/landingRecords";
+import { startPopulatedDevice } from "../helpers/populatedDevice";
+import { getSightings, logSighting, logSightingWithPhoto } from "../helpers/sightingRecords";
+import { snapshotPhotos, snapshotRecords } from "../helpers/snapshots";
 import { exportFile, importFile, previewFile, sendFile } from "../helpers/syncFiles";
-import {
-  addScheduleItem,
-  getSightings,
-  logSighting,
-  logSightingWithPhoto,
-  snapshotPhotos,
-  snapshotRecords,
-  startChecklistRun,
-  startGuideDevice,
-  startPopulatedDevice,
-} from "../helpers/syncRecords";
 import { startDeviceWithVoyage } from "../helpers/testDevice";
 
 /** Two guides' devices that both hold one sighting of `author`. */
 async function startSyncedPair() {
-  const [author, colleague] = [await startGuideDevice(), await startGuideDevice()];
+  const [author, colleague] = [await startUnlockedDevice(), await startUnlockedDevice()];
   const { id } = await logSightingWithPhoto(author, { loggedBy: "guide" });
   await sendFile(author, colleague, "team");
   return { author, colleague, id };
@@ -43,7 +37,7 @@ describe("edits", () => {
     expect(getSightings(author)).toMatchObject([{ count: 2 }]);
   });
 
-  it("keeps origin local when an edited own sighting comes back", async () => {
+  it("keeps origin local when an edited own sighting is imported", async () => {
     const { author, colleague, id } = await startSyncedPair();
     await colleague.records.sightings.updateRecord(id, { count: 2 });
 
@@ -55,10 +49,10 @@ describe("edits", () => {
   it("keeps a checklist that was started after a colleague deleted theirs", async () => {
     const { author, colleague } = await startSyncedPair();
     const { id: runId } = await addScheduleItem(author);
-    await startChecklistRun(colleague, runId);
+    await addChecklistRun(colleague, runId);
     await colleague.records.checklistRuns.deleteRecord(runId, { role: "guide" });
     author.services.clock.advanceTime(HOUR_MS);
-    const run = await startChecklistRun(author, runId);
+    const run = await addChecklistRun(author, runId);
 
     await sendFile(colleague, author, "team");
 
@@ -107,7 +101,7 @@ describe("deletions", () => {
 describe("the preview", () => {
   it("shows nothing new for a file that was already imported (R13)", async () => {
     const bytes = await exportFile(await startPopulatedDevice(), "team");
-    const receiver = await startGuideDevice();
+    const receiver = await startUnlockedDevice();
     await importFile(receiver, bytes);
 
     expect((await previewFile(receiver, bytes)).hasChanges).toBe(false);
@@ -139,7 +133,7 @@ it("keeps equal sightings that have different ids (R13)", async () => {
 });
 
 describe("optional photos", () => {
-  async function sendWithoutPhotos() {
+  async function sendFileWithoutPhotos() {
     const [sender, receiver] = [await startDeviceWithVoyage(), await startDeviceWithVoyage()];
     const { photos } = await logSightingWithPhoto(sender);
     await importFile(receiver, await exportFile(sender, "traveller", { includesPhotos: false }));
@@ -147,13 +141,13 @@ describe("optional photos", () => {
   }
 
   it("keeps the name of a photo that was left out", async () => {
-    const { receiver, photoName } = await sendWithoutPhotos();
+    const { receiver, photoName } = await sendFileWithoutPhotos();
 
     expect(snapshotPhotos(receiver)).toEqual({ [photoName]: null });
   });
 
   it("copies a missing photo although its sighting is unchanged", async () => {
-    const { sender, receiver } = await sendWithoutPhotos();
+    const { sender, receiver } = await sendFileWithoutPhotos();
 
     await sendFile(sender, receiver, "traveller");
 
@@ -161,7 +155,7 @@ describe("optional photos", () => {
   });
 
   it("exports a sighting whose photo is missing", async () => {
-    const { receiver } = await sendWithoutPhotos();
+    const { receiver } = await sendFileWithoutPhotos();
 
     const { rows } = await previewFile(await startDeviceWithVoyage(), await exportFile(receiver, "team"));
 
@@ -170,12 +164,6 @@ describe("optional photos", () => {
 });
 
 describe("while guide mode is locked", () => {
-  async function startLockedDevice() {
-    const device = await startGuideDevice();
-    device.stores.guide.lockGuideMode();
-    return device;
-  }
-
   it("imports travellers' sightings and no guide record", async () => {
     const receiver = await startLockedDevice();
 
@@ -195,7 +183,7 @@ describe("while guide mode is locked", () => {
   });
 
   it("reports that a change of the voyage needs guide mode", async () => {
-    const sender = await startGuideDevice();
+    const sender = await startUnlockedDevice();
     await sender.stores.voyages.updateVoyage(sender.voyage.id, { name: "Weddell Sea" });
 
     const preview = await previewFile(await startLockedDevice(), await exportFile(sender, "team"));

@@ -1,8 +1,9 @@
 import { HOUR_MS } from "../../app/constants/units";
 import { getVoyagePath } from "../../app/services/Storage/storagePaths";
 import { buildVoyageContent } from "../helpers/factories";
+import { startUnlockedDevice } from "../helpers/guideDevice";
+import { getSightings, logSighting } from "../helpers/sightingRecords";
 import { exportFile, importFile, openFile, previewFile, sendFile } from "../helpers/syncFiles";
-import { getSightings, logSighting, startGuideDevice } from "../helpers/syncRecords";
 import { restartDevice, startDevice, startDeviceWithVoyage } from "../helpers/testDevice";
 
 const HOME_OFFSETS = [{ effectiveAt: "2027-01-01T00:00:00.000Z", offsetMinutes: 660 }];
@@ -63,7 +64,15 @@ describe("the voyage choice", () => {
     await sendFile(sender, receiver, "traveller", { voyageId: sender.voyage.id });
 
     expect(getSightings(receiver)).toEqual([]);
+  });
+
+  it("stores a separate voyage's records in that voyage", async () => {
+    const [sender, receiver] = [await startDeviceWithVoyage(), await startDeviceWithVoyage()];
+    await logSighting(sender);
+
+    await sendFile(sender, receiver, "traveller", { voyageId: sender.voyage.id });
     await receiver.stores.voyages.activateVoyage(sender.voyage.id);
+
     expect(getSightings(receiver)).toHaveLength(1);
   });
 
@@ -80,7 +89,7 @@ describe("the voyage choice", () => {
 
 describe("a guide's file for travellers", () => {
   it("sets the ship time of a voyage that was created after the guide's last edit", async () => {
-    const [guide, traveller] = [await startGuideDevice(), await startLateDevice()];
+    const [guide, traveller] = [await startUnlockedDevice(), await startLateDevice()];
 
     await sendFile(guide, traveller, "guide");
 
@@ -92,7 +101,7 @@ describe("a guide's file for travellers", () => {
 
     const { voyageChanges } = await previewFile(
       traveller,
-      await exportFile(await startGuideDevice(), "guide"),
+      await exportFile(await startUnlockedDevice(), "guide"),
     );
 
     expect(voyageChanges).toEqual(["Dates: 5–15 Jan 2027", "Ship time: UTC−3"]);
@@ -101,13 +110,13 @@ describe("a guide's file for travellers", () => {
   it("keeps the dates of a traveller's voyage that covers a longer period", async () => {
     const traveller = await startLateDevice({ startDate: "2026-12-26" });
 
-    await sendFile(await startGuideDevice(), traveller, "guide", { voyageId: traveller.voyage.id });
+    await sendFile(await startUnlockedDevice(), traveller, "guide", { voyageId: traveller.voyage.id });
 
     expect(traveller.voyage.startDate).toBe("2026-12-26");
   });
 
   it("delivers a clock change that is older than the traveller's own last edit", async () => {
-    const [guide, traveller] = [await startGuideDevice(), await startLateDevice()];
+    const [guide, traveller] = [await startUnlockedDevice(), await startLateDevice()];
     await sendFile(guide, traveller, "guide");
     await changeShipClock(guide);
     await editVoyage(traveller, { name: "Our best trip" });
@@ -118,7 +127,7 @@ describe("a guide's file for travellers", () => {
   });
 
   it("does not undo a clock change when it is an older file", async () => {
-    const [guide, traveller] = [await startGuideDevice(), await startDevice()];
+    const [guide, traveller] = [await startUnlockedDevice(), await startDevice()];
     const olderFile = await exportFile(guide, "guide");
     await changeShipClock(guide);
     await sendFile(guide, traveller, "guide");
@@ -131,7 +140,7 @@ describe("a guide's file for travellers", () => {
 
 describe("a team file", () => {
   it("does not replace the team's voyage with one that a guide set up later", async () => {
-    const leader = await startGuideDevice();
+    const leader = await startUnlockedDevice();
 
     await sendFile(await startLateDevice(), leader, "team");
 
@@ -142,7 +151,7 @@ describe("a team file", () => {
   });
 
   it("applies a colleague's edit", async () => {
-    const [leader, colleague] = [await startGuideDevice(), await startGuideDevice()];
+    const [leader, colleague] = [await startUnlockedDevice(), await startUnlockedDevice()];
     await editVoyage(colleague, { endDate: "2027-01-17" });
 
     await sendFile(colleague, leader, "team");
@@ -163,11 +172,11 @@ describe("a team file", () => {
 });
 
 it("never updates a voyage from a traveller's file", async () => {
-  const [traveller, guide] = [await startLateDevice(), await startGuideDevice()];
-  const voyageBefore = guide.voyage;
+  const [traveller, guide] = [await startLateDevice(), await startUnlockedDevice()];
+  const initialVoyage = guide.voyage;
   await editVoyage(traveller, { name: "Our best trip" });
 
   await sendFile(traveller, guide, "traveller");
 
-  expect(guide.voyage).toEqual({ ...voyageBefore, linkedVoyageIds: [traveller.voyage.id] });
+  expect(guide.voyage).toEqual({ ...initialVoyage, linkedVoyageIds: [traveller.voyage.id] });
 });

@@ -1,13 +1,12 @@
 import fc from "fast-check";
 import JSZip from "jszip";
-
 import { ImportRefusedError } from "../../app/domain/Sync/importRefusal";
 import { parseSyncPayload } from "../../app/domain/Sync/validatePayload";
 import { buildExportPayload } from "../../app/stores/buildExportPayload";
 import { TEST_INSTANT, TEST_VOYAGE_ID } from "../helpers/factories";
-import { editArchive, importFile } from "../helpers/syncFiles";
 import { readFixtureFile } from "../helpers/fixtures";
-import { snapshotDisk, snapshotPhotos, snapshotRecords } from "../helpers/syncRecords";
+import { snapshotDisk, snapshotPhotos, snapshotRecords } from "../helpers/snapshots";
+import { editArchive, importFile } from "../helpers/syncFiles";
 import { restartDevice, startDevice } from "../helpers/testDevice";
 
 const SEED = 20270109;
@@ -32,14 +31,14 @@ const REPLACEMENT_VALUES = [
 ];
 
 /** Imports `bytes` into an empty phone and restarts it. Returns null after a refusal that changed no file. */
-async function importOrRefuse(bytes) {
+async function importOrRefuseFile(bytes) {
   const device = await startDevice();
-  const diskBefore = snapshotDisk(device);
+  const initialDisk = snapshotDisk(device);
   try {
     await importFile(device, bytes);
   } catch (error) {
     expect(error).toBeInstanceOf(ImportRefusedError);
-    expect(snapshotDisk(device)).toEqual(diskBefore);
+    expect(snapshotDisk(device)).toEqual(initialDisk);
     return null;
   }
   return restartDevice(device);
@@ -52,14 +51,14 @@ function listFields(value) {
 }
 
 it("refuses an archive with a changed byte, or imports exactly the original", async () => {
-  const expectedDevice = await importOrRefuse(TEAM_FILE);
+  const expectedDevice = await importOrRefuseFile(TEAM_FILE);
   const indexArbitrary = fc.noBias(fc.nat(TEAM_FILE.length - 1));
 
   const property = fc.asyncProperty(indexArbitrary, fc.integer({ min: 1, max: 255 }), async (index, mask) => {
     const bytes = TEAM_FILE.slice();
     bytes[index] ^= mask;
 
-    const device = await importOrRefuse(bytes);
+    const device = await importOrRefuseFile(bytes);
 
     if (!device) return;
     expect(device.voyage).toEqual(expectedDevice.voyage);
@@ -86,7 +85,7 @@ it("refuses an archive with a changed field and valid checksums, or imports vali
         container[key] = value;
       });
 
-      const device = await importOrRefuse(bytes);
+      const device = await importOrRefuseFile(bytes);
 
       if (!device) return;
       const storedPayload = buildExportPayload(device.stores, "team", TEST_INSTANT);

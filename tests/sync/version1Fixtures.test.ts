@@ -2,8 +2,8 @@ import { parseReportModel } from "../../app/stores/reportActions";
 import { createFakeServices } from "../../dev/fakes/createFakeServices";
 import { createMemoryFileStorage } from "../../dev/fakes/memoryFileStorage";
 import { readFixtureDocuments, readFixtureFile } from "../helpers/fixtures";
+import { snapshotPhotos, snapshotRecords } from "../helpers/snapshots";
 import { importFile } from "../helpers/syncFiles";
-import { snapshotPhotos, snapshotRecords } from "../helpers/syncRecords";
 import { startDevice } from "../helpers/testDevice";
 
 const EXPECTED = JSON.parse(new TextDecoder().decode(readFixtureFile("expected.json")));

@@ -1,4 +1,5 @@
 import { buildScheduleItem, buildSighting, buildVoyage } from "../../../tests/helpers/factories";
+import { getBundledSite } from "../../../tests/helpers/landingRecords";
 import { buildMeridianPoints } from "../../../tests/helpers/trackFactories";
 import { BUNDLED_SITES } from "../../content/bundledSites";
 import { buildTrack } from "../Track/buildTrack";
@@ -6,8 +7,8 @@ import { buildJourney } from "./buildJourney";
 import { formatDayTitle } from "./formatDayTitle";
 import { selectLandings } from "./selectLandings";
 
-const NEKO_HARBOUR = BUNDLED_SITES.find(({ name }) => name === "Neko Harbour");
-const AT_NEKO_HARBOUR = { lat: NEKO_HARBOUR.lat, lon: NEKO_HARBOUR.lon };
+const NEKO_HARBOUR = getBundledSite("Neko Harbour");
+const NEKO_HARBOUR_POSITION = { lat: NEKO_HARBOUR.lat, lon: NEKO_HARBOUR.lon };
 const DRAKE_POINTS = buildMeridianPoints([
   [0, 0],
   [360, 60],
@@ -37,7 +38,7 @@ it("tallies species by count, apart from unknown animals", () => {
   });
 });
 
-it("R7: puts a sighting at 23:30 in UTC−3 on its date in ship time", () => {
+it("puts a sighting at 23:30 in UTC−3 on its date in ship time (R7)", () => {
   const sightings = [buildSighting({ observedAt: "2027-01-09T02:30:00.000Z" })];
 
   expect(buildTestJourney({ sightings }).days.find((day) => day.sightings.length > 0).date).toBe(
@@ -62,7 +63,10 @@ describe("southernmostLat", () => {
   });
 
   it("comes from a sighting south of the track", () => {
-    const journey = buildTestJourney({ points: DRAKE_POINTS, sightings: [buildSighting(AT_NEKO_HARBOUR)] });
+    const journey = buildTestJourney({
+      points: DRAKE_POINTS,
+      sightings: [buildSighting(NEKO_HARBOUR_POSITION)],
+    });
 
     expect(journey.southernmostLat).toBe(NEKO_HARBOUR.lat);
   });
@@ -73,7 +77,7 @@ it.each([
     "Neko Harbour",
     { scheduleItems: [buildScheduleItem({ status: "done", landingSiteId: NEKO_HARBOUR.id })] },
   ],
-  ["Near Neko Harbour", { sightings: [buildSighting(AT_NEKO_HARBOUR)] }],
+  ["Near Neko Harbour", { sightings: [buildSighting(NEKO_HARBOUR_POSITION)] }],
   ["At sea", { points: DRAKE_POINTS }],
   ["", {}],
 ])('titles a day "%s"', (expectedTitle, records) => {

@@ -53,7 +53,7 @@ describe("coastline", () => {
 });
 
 describe("track", () => {
-  it("R8: draws a short line across 180°", () => {
+  it("draws a short line across 180° (R8)", () => {
     const points = [
       buildTrackPoint({ lat: -77, lon: 179.9 }),
       buildTrackPoint({ lat: -77, lon: -179.9, recordedAt: "2027-01-09T15:15:00.000Z" }),
@@ -64,7 +64,7 @@ describe("track", () => {
     expect(parsePixels(recordedPath)).toEqual([172, 365, 218, 365]);
   });
 
-  it("R9: draws a gap as an estimated line, clipped to the viewport", () => {
+  it("draws a gap as an estimated line, clipped to the viewport (R9)", () => {
     const scene = buildScene(
       { lat: -60.5, lon: -63, zoom: 12 },
       buildMeridianPoints([

@@ -5,7 +5,7 @@ const SIZE = { width: 390, height: 700 };
 const CAMERA = { lat: -64, lon: -62, zoom: 8 };
 const CUVERVILLE = { lat: -64.684, lon: -62.626 };
 
-function projectOnScreen(camera, position) {
+function projectPositionOnScreen(camera, position) {
   return projectPosition({ ...camera, ...SIZE }, position);
 }
 
@@ -18,7 +18,7 @@ function expectSamePoint(actual, expected) {
 }
 
 it("moves the centre position by the translation of a pan", () => {
-  expectSamePoint(projectOnScreen(panCamera(CAMERA, { x: 30, y: -50 }), CAMERA), { x: 225, y: 300 });
+  expectSamePoint(projectPositionOnScreen(panCamera(CAMERA, { x: 30, y: -50 }), CAMERA), { x: 225, y: 300 });
 });
 
 it("stops a pan at 80°S", () => {
@@ -26,9 +26,9 @@ it("stops a pan at 80°S", () => {
 });
 
 it("keeps the position under the focus of a zoom", () => {
-  const focus = projectOnScreen(CAMERA, CUVERVILLE);
+  const focus = projectPositionOnScreen(CAMERA, CUVERVILLE);
 
-  expectSamePoint(projectOnScreen(zoomCamera(CAMERA, SIZE, 1.5, focus), CUVERVILLE), focus);
+  expectSamePoint(projectPositionOnScreen(zoomCamera(CAMERA, SIZE, 1.5, focus), CUVERVILLE), focus);
 });
 
 it("stops a zoom at a viewport of 5 km", () => {
@@ -37,7 +37,7 @@ it("stops a zoom at a viewport of 5 km", () => {
 
 it("transforms an earlier drawing onto the current projection", () => {
   const camera = { lat: -64.4, lon: -63, zoom: 8.7 };
-  const drawnPoint = projectOnScreen(CAMERA, CUVERVILLE);
+  const drawnPoint = projectPositionOnScreen(CAMERA, CUVERVILLE);
 
   const { translateX, translateY, scaleX, scaleY } = getDrawingTransform({ ...CAMERA, ...SIZE }, camera);
 
@@ -46,7 +46,7 @@ it("transforms an earlier drawing onto the current projection", () => {
       x: 195 + translateX + (drawnPoint.x - 195) * scaleX,
       y: 350 + translateY + (drawnPoint.y - 350) * scaleY,
     },
-    projectOnScreen(camera, CUVERVILLE),
+    projectPositionOnScreen(camera, CUVERVILLE),
   );
 });
 
@@ -56,7 +56,9 @@ describe("fitCamera", () => {
 
     const camera = fitCamera(positions, SIZE, { padding: { ...createPadding(40), bottom: 200 } });
 
-    expect(positions.map((position) => Math.round(projectOnScreen(camera, position).y))).toEqual([40, 500]);
+    expect(positions.map((position) => Math.round(projectPositionOnScreen(camera, position).y))).toEqual([
+      40, 500,
+    ]);
   });
 
   it("uses minWidthKm for a single position", () => {
@@ -65,7 +67,7 @@ describe("fitCamera", () => {
     ).toBeCloseTo(40);
   });
 
-  it("R8: stays local for a track across 180°", () => {
+  it("stays local for a track across 180° (R8)", () => {
     const positions = [179.9, -179.9].map((lon) => ({ lat: -77, lon }));
 
     expect(getWidthKm(fitCamera(positions, SIZE, { padding: createPadding(40) }))).toBeLessThan(10);

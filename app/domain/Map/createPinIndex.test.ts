@@ -4,7 +4,7 @@ import { createPinIndex } from "./createPinIndex";
 const POSITION = { lat: -64.8, lon: -63 };
 const VIEWPORT = { ...POSITION, zoom: 7, width: 390, height: 700 };
 
-it("R5: has no pin for a sighting without a position", () => {
+it("has no pin for a sighting without a position (R5)", () => {
   expect(createPinIndex([buildSighting()]).getPins({ ...VIEWPORT, lat: 0, lon: 0 })).toEqual([]);
 });
 
@@ -17,7 +17,7 @@ it("divides a cluster at its expansion zoom", () => {
   expect(index.getPins({ ...VIEWPORT, zoom })).toHaveLength(2);
 });
 
-it("has no expansion zoom for sightings on one spot", () => {
+it("has no expansion zoom for sightings at one position", () => {
   const index = createPinIndex([buildSighting(POSITION), buildSighting(POSITION)]);
 
   expect(index.getExpansionZoom(index.getPins(VIEWPORT)[0], VIEWPORT)).toBeNull();
@@ -30,10 +30,10 @@ it("lists every sighting of a cluster", () => {
 });
 
 it("covers a cluster with the sighting that has a photo", () => {
-  const photographed = buildSighting({ ...POSITION, photos: ["photos/a.jpg"] });
-  const index = createPinIndex([buildSighting(POSITION), photographed, buildSighting(POSITION)]);
+  const sightingWithPhoto = buildSighting({ ...POSITION, photos: ["photos/a.jpg"] });
+  const index = createPinIndex([buildSighting(POSITION), sightingWithPhoto, buildSighting(POSITION)]);
 
-  expect(index.getPins(VIEWPORT)[0].coverSighting).toBe(photographed);
+  expect(index.getPins(VIEWPORT)[0].coverSighting).toBe(sightingWithPhoto);
 });
 
 it("finds pins on both sides of 180°", () => {

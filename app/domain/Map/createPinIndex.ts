@@ -71,7 +71,7 @@ export function createPinIndex(sightings: readonly Sighting[]) {
         .sort(compareLatestFirst);
     },
 
-    /** Returns a zoom at which `pin` divides, or null if its sightings are on one spot at the closest zoom. */
+    /** Returns a zoom at which `pin` divides, or null if its sightings are at one position at the closest zoom. */
     getExpansionZoom({ clusterId, lat }: SightingPin, size: Size): number | null {
       if (clusterId === undefined) return null;
       const clusterZoom = index.getClusterExpansionZoom(clusterId);

@@ -16,7 +16,7 @@ it.each([5, 6, 7, 8, 9])("overlaps no two labels at zoom %d", (zoom) => {
   expect(boxes.filter((box, index) => overlapsAnyBox(box, boxes.slice(index + 1)))).toEqual([]);
 });
 
-it("draws the first of two sites on one spot", () => {
+it("draws the first of two sites at one position", () => {
   expect(layOutSites([SITE, { ...SITE, id: "b" }], VIEWPORT, 12).map(({ site }) => site.id)).toEqual(["a"]);
 });
 

@@ -1,10 +1,8 @@
 import { randomBytes } from "node:crypto";
 import { crc32, deflateRawSync } from "node:zlib";
-
 import { base32 } from "rfc4648";
-
-import { issuePlan, PLAN_DATE, startDeviceWithSchedule } from "../../../tests/helpers/scheduleDevice";
 import { BUSY_DAY } from "../../../dev/fixtures/busyDay";
+import { issuePlan, PLAN_DATE, startDeviceWithSchedule } from "../../../tests/helpers/scheduleDevice";
 import { createFrameCollector } from "./createFrameCollector";
 import { decodePlan, encodePlan, parseFrame } from "./planFrames";
 import { renderQrSvg } from "./renderQrSvg";
@@ -105,7 +103,7 @@ describe("createFrameCollector", () => {
     expect(collectFrame(frames[0])).toBeNull();
   });
 
-  it("keeps a plan's progress when another plan's frame comes between", () => {
+  it("keeps a plan's progress when another plan's frame is interleaved", () => {
     const collectFrame = createFrameCollector();
     collectFrame(frames[0]);
     collectFrame({ ...frames[1], checksum: "00000000" });

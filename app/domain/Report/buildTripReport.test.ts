@@ -1,11 +1,6 @@
-import {
-  addBoat,
-  addCheckedLanding,
-  addChecklist,
-  addLanding,
-  addSightings,
-  generateReport,
-} from "../../../tests/helpers/reportRecords";
+import { generateReport } from "../../../tests/helpers/generateReport";
+import { addBoat, addCheckedLanding, addChecklist, addLanding } from "../../../tests/helpers/landingRecords";
+import { addSightings } from "../../../tests/helpers/sightingRecords";
 import { startDeviceWithVoyage } from "../../../tests/helpers/testDevice";
 import { buildMeridianPoints, toNauticalMiles } from "../../../tests/helpers/trackFactories";
 import { describeRoute } from "./describeReport";

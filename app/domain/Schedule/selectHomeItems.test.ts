@@ -10,39 +10,39 @@ const landing = buildScheduleItem({ time: "15:00", endTime: "17:30" });
 const dinner = buildScheduleItem({ time: "19:30", type: "meal" });
 const camping = buildScheduleItem({ time: "21:30", endTime: "05:30" });
 
-function selectAt(items, time, date = TODAY) {
+function selectItemsAt(items, time, date = TODAY) {
   return selectHomeItems(items, utcOffsets, toInstant(utcOffsets, date, time));
 }
 
 describe("selectHomeItems", () => {
   it("selects the next item in ship time", () => {
-    expect(selectAt([dinner, landing], "14:59")).toEqual({ date: TODAY, items: [landing] });
+    expect(selectItemsAt([dinner, landing], "14:59")).toEqual({ date: TODAY, items: [landing] });
   });
 
   it("keeps a landing until its last boat", () => {
-    expect(selectAt([landing, dinner], "17:30").items).toEqual([landing, dinner]);
+    expect(selectItemsAt([landing, dinner], "17:30").items).toEqual([landing, dinner]);
   });
 
   it("drops a landing after its last boat", () => {
-    expect(selectAt([landing, dinner], "17:31").items).toEqual([dinner]);
+    expect(selectItemsAt([landing, dinner], "17:31").items).toEqual([dinner]);
   });
 
   it.each(["done", "cancelled"])("skips a %s item", (status) => {
-    expect(selectAt([{ ...landing, status }, dinner], "12:00").items).toEqual([dinner]);
+    expect(selectItemsAt([{ ...landing, status }, dinner], "12:00").items).toEqual([dinner]);
   });
 
   it("keeps an overnight item after midnight", () => {
-    expect(selectAt([camping], "02:00", TOMORROW).items).toEqual([camping]);
+    expect(selectItemsAt([camping], "02:00", TOMORROW).items).toEqual([camping]);
   });
 
   it("selects tomorrow's first item once today is over", () => {
     const breakfast = buildScheduleItem({ date: TOMORROW, time: "07:00" });
 
-    expect(selectAt([dinner, breakfast], "21:00")).toEqual({ date: TOMORROW, items: [breakfast] });
+    expect(selectItemsAt([dinner, breakfast], "21:00")).toEqual({ date: TOMORROW, items: [breakfast] });
   });
 
   it("selects nothing that is later than tomorrow", () => {
-    expect(selectAt([buildScheduleItem({ date: "2027-01-11" })], "21:00").items).toEqual([]);
+    expect(selectItemsAt([buildScheduleItem({ date: "2027-01-11" })], "21:00").items).toEqual([]);
   });
 });
 

@@ -1,7 +1,8 @@
+import { getBundledSite } from "../../../tests/helpers/landingRecords";
 import { BUNDLED_SITES } from "../../content/bundledSites";
 import { createSiteSearch } from "./createSiteSearch";
 
-const jouglaPoint = BUNDLED_SITES.find(({ name }) => name === "Jougla Point");
+const jouglaPoint = getBundledSite("Jougla Point");
 
 it("lists the nearest site first", () => {
   expect(createSiteSearch(BUNDLED_SITES, jouglaPoint)("")[0]).toMatchObject({

@@ -21,7 +21,7 @@ describe("distance", () => {
     expect(toNauticalMiles(track)).toBe(3);
   });
 
-  it("R8: crosses 180° in one segment of 2.7 nm", () => {
+  it("crosses 180° in one segment of 2.7 nm (R8)", () => {
     const points = [
       buildTrackPoint({ lat: -77, lon: 179.9 }),
       buildTrackPoint({ lat: -77, lon: -179.9, recordedAt: "2027-01-09T15:15:00.000Z" }),
@@ -35,7 +35,7 @@ describe("outliers", () => {
   const buildFiveMinuteTrack = (distancesNm: number[]) =>
     buildMeridianTrack(distancesNm.map((distanceNm, index) => [index * 5, distanceNm]));
 
-  it("R11: adds no distance and no segment for one fix 20 nm off the track", () => {
+  it("adds no distance and no segment for one fix 20 nm off the track (R11)", () => {
     const points = buildMeridianPoints([0, 1, 2, 3].map((index) => [index * 5, index]));
     points[2] = { ...points[2], lon: -62.33, accuracyM: 30 };
 
@@ -69,7 +69,7 @@ describe("outliers", () => {
 });
 
 describe("jitter", () => {
-  it("R10: gives 13 points and no distance for a stationary hour at 1 Hz with 15 m of noise", () => {
+  it("gives 13 points and no distance for a stationary hour at 1 Hz with 15 m of noise (R10)", () => {
     const points = [];
     for (let second = 0; second <= 3600; second++) {
       const point = buildTrackPoint({
@@ -110,14 +110,14 @@ describe("gaps and midnight", () => {
     [900, 80],
   ];
 
-  it("R9: divides an 8-hour gap between its days by time", () => {
+  it("divides an 8-hour gap between its days by time (R9)", () => {
     const track = buildMeridianTrack(OVERNIGHT_GAP);
 
     expect(track.days.map(toNauticalMiles)).toEqual([20, 60]);
     expect(toNauticalMiles(track)).toBe(80);
   });
 
-  it("R9: marks both days of a gap as partly estimated", () => {
+  it("marks both days of a gap as partly estimated (R9)", () => {
     expect(buildMeridianTrack(OVERNIGHT_GAP).days.map((day) => day.isPartlyEstimated)).toEqual([true, true]);
   });
 

@@ -1,5 +1,4 @@
 import fc from "fast-check";
-
 import { TEST_INSTANT } from "../../../tests/helpers/factories";
 import { buildLoopingPoints, buildMeridianPoints, UTC_OFFSETS } from "../../../tests/helpers/trackFactories";
 import { buildTrack } from "./buildTrack";
@@ -14,14 +13,14 @@ const stepArbitrary = fc.record({
 it("equals buildTrack after every appended point", () => {
   fc.assert(
     fc.property(fc.array(stepArbitrary, { minLength: 20, maxLength: 50 }), (steps) => {
-      const buildIncrementally = createTrackBuilder();
+      const buildTrackIncrementally = createTrackBuilder();
       let points = [];
       let minutes = 0;
       for (const { intervalMinutes, distanceNm, sourceDeviceId } of steps) {
         minutes += intervalMinutes;
         points = [...points, ...buildMeridianPoints([[minutes, distanceNm]], { sourceDeviceId })];
 
-        expect(buildIncrementally(points, UTC_OFFSETS)).toEqual(buildTrack(points, UTC_OFFSETS));
+        expect(buildTrackIncrementally(points, UTC_OFFSETS)).toEqual(buildTrack(points, UTC_OFFSETS));
       }
     }),
     { numRuns: 40 },
@@ -30,26 +29,28 @@ it("equals buildTrack after every appended point", () => {
 
 describe("after a first build", () => {
   const points = buildLoopingPoints(3000);
-  let buildIncrementally;
+  let buildTrackIncrementally;
   let firstTrack;
 
   beforeEach(() => {
-    buildIncrementally = createTrackBuilder();
-    firstTrack = buildIncrementally(points.slice(1, -1), UTC_OFFSETS);
+    buildTrackIncrementally = createTrackBuilder();
+    firstTrack = buildTrackIncrementally(points.slice(1, -1), UTC_OFFSETS);
   });
 
   it("keeps the identity of earlier days when a fix is appended", () => {
-    expect(buildIncrementally(points.slice(1), UTC_OFFSETS).days[0]).toBe(firstTrack.days[0]);
+    expect(buildTrackIncrementally(points.slice(1), UTC_OFFSETS).days[0]).toBe(firstTrack.days[0]);
   });
 
   it("starts again when an earlier point is inserted", () => {
-    expect(buildIncrementally(points, UTC_OFFSETS)).toEqual(buildTrack(points, UTC_OFFSETS));
+    expect(buildTrackIncrementally(points, UTC_OFFSETS)).toEqual(buildTrack(points, UTC_OFFSETS));
   });
 
   it("starts again when ship time changes", () => {
     const utcOffsets = [{ effectiveAt: TEST_INSTANT, offsetMinutes: -180 }];
 
-    expect(buildIncrementally(points.slice(1), utcOffsets)).toEqual(buildTrack(points.slice(1), utcOffsets));
+    expect(buildTrackIncrementally(points.slice(1), utcOffsets)).toEqual(
+      buildTrack(points.slice(1), utcOffsets),
+    );
   });
 });
 
@@ -60,11 +61,11 @@ it("reads only the last hour's points for a new fix on a 22,000-point track", ()
     return point[key];
   };
   const points = buildLoopingPoints(22_000).map((point) => new Proxy(point, { get: recordRead }));
-  const buildIncrementally = createTrackBuilder();
-  buildIncrementally(points.slice(0, -1), UTC_OFFSETS);
+  const buildTrackIncrementally = createTrackBuilder();
+  buildTrackIncrementally(points.slice(0, -1), UTC_OFFSETS);
   readPoints.clear();
 
-  buildIncrementally(points, UTC_OFFSETS);
+  buildTrackIncrementally(points, UTC_OFFSETS);
 
   expect(readPoints.size).toBeLessThan(60);
 });

@@ -1,17 +1,17 @@
-import { addSightings, MARKUP_NOTE } from "../../../tests/helpers/reportRecords";
+import { CANCELLED_TASK, MARKUP_NOTE } from "../../../tests/helpers/factories";
 import { readSharedText } from "../../../tests/helpers/sharedFiles";
+import { addPhoto, addSightings } from "../../../tests/helpers/sightingRecords";
 import { startDeviceWithVoyage } from "../../../tests/helpers/testDevice";
 import { buildJourney } from "../../domain/Journey/buildJourney";
 import { EMPTY_TRACK } from "../../domain/Track/buildTrack";
 import { TaskCancelledError, UNOBSERVED_TASK } from "../Files/taskControl";
-import { storePhoto } from "../Photos/photoFiles";
 import { shareJourneyBook } from "./shareJourneyBook";
 
 const GENTOO_THUMBNAIL = 2;
 
-async function startWithPhoto(voyageOverrides = {}, sightingOverrides = {}) {
+async function startDeviceWithPhoto(voyageOverrides = {}, sightingOverrides = {}) {
   const device = await startDeviceWithVoyage(voyageOverrides);
-  const photoName = await storePhoto(device.services, device.voyage.id, "picker://photo.heic");
+  const photoName = await addPhoto(device);
   await addSightings(device, { photos: [photoName], ...sightingOverrides });
   return device;
 }
@@ -42,19 +42,19 @@ function decodeImages(bookHtml, imageType) {
 
 describe("shareJourneyBook", () => {
   it("prints the days that have a record, in order", async () => {
-    const bookHtml = await exportBook(await startWithPhoto(), { diaryText: "Rough seas" });
+    const bookHtml = await exportBook(await startDeviceWithPhoto(), { diaryText: "Rough seas" });
 
     expect(bookHtml.match(/Day \d+|Rough seas/g)).toEqual(["Day 2", "Rough seas", "Day 5"]);
   });
 
   it("embeds a photo scaled to 900 px", async () => {
-    expect(decodeImages(await exportBook(await startWithPhoto()), "jpeg")).toEqual([
+    expect(decodeImages(await exportBook(await startDeviceWithPhoto()), "jpeg")).toEqual([
       expect.stringMatching(/\.jpg at 900 px$/),
     ]);
   });
 
   it("scales photos further to stay within the 15 MiB that Android prints", async () => {
-    const device = await startWithPhoto();
+    const device = await startDeviceWithPhoto();
     const { fileStorage, imageResizer } = device.services;
     imageResizer.resizeToJpeg = async (_sourceUri, maxEdgePx) => {
       await fileStorage.appendBytes("cache/scaled.jpg", new Uint8Array(15 * maxEdgePx ** 2));
@@ -65,34 +65,34 @@ describe("shareJourneyBook", () => {
   });
 
   it("prints each sighting's note once, with or without a photo", async () => {
-    const device = await startWithPhoto({}, { note: "On a nest" });
+    const device = await startDeviceWithPhoto({}, { note: "On a nest" });
     await addSightings(device, { note: "Porpoising" });
 
     expect((await exportBook(device)).match(/On a nest|Porpoising/g)).toEqual(["Porpoising", "On a nest"]);
   });
 
   it("illustrates the species list", async () => {
-    const [, speciesList] = (await exportBook(await startWithPhoto())).split("1 species seen");
+    const [, speciesList] = (await exportBook(await startDeviceWithPhoto())).split("1 species seen");
 
     expect(decodeImages(speciesList, "webp")).toEqual([String(GENTOO_THUMBNAIL)]);
   });
 
   it("turns no user text into markup (R2)", async () => {
     const unidentified = { speciesId: undefined, unknownDescription: MARKUP_NOTE, note: MARKUP_NOTE };
-    const device = await startWithPhoto({ name: MARKUP_NOTE, shipName: MARKUP_NOTE }, unidentified);
+    const device = await startDeviceWithPhoto({ name: MARKUP_NOTE, shipName: MARKUP_NOTE }, unidentified);
 
     expect(await exportBook(device, { diaryText: MARKUP_NOTE })).not.toContain("<b>");
   });
 
   it("says that a photo that cannot be scaled is not printed", async () => {
-    const device = await startWithPhoto();
+    const device = await startDeviceWithPhoto();
     device.services.imageResizer.resizeToJpeg = () => Promise.reject(new Error("Invalid image"));
 
     expect(await exportBook(device)).toContain("1 photo");
   });
 
   it("leaves only the book in the cache", async () => {
-    const device = await startWithPhoto();
+    const device = await startDeviceWithPhoto();
 
     await exportBook(device);
 
@@ -102,10 +102,9 @@ describe("shareJourneyBook", () => {
   });
 
   it("shares nothing when cancelled", async () => {
-    const device = await startWithPhoto();
-    const task = { ...UNOBSERVED_TASK, isCancelled: () => true };
+    const device = await startDeviceWithPhoto();
 
-    await expect(exportBook(device, { task })).rejects.toThrow(TaskCancelledError);
+    await expect(exportBook(device, { task: CANCELLED_TASK })).rejects.toThrow(TaskCancelledError);
 
     expect(device.services.fileSharer.sharedFiles).toEqual([]);
   });

@@ -1,6 +1,7 @@
 import JSZip from "jszip";
-
 import { createFakeServices } from "../../../dev/fakes/createFakeServices";
+import { CANCELLED_TASK } from "../../../tests/helpers/factories";
+import { fillDisk } from "../../../tests/helpers/testDevice";
 import { sharePdf, shareZip } from "./shareExport";
 import { TaskCancelledError, UNOBSERVED_TASK } from "./taskControl";
 
@@ -31,21 +32,29 @@ describe("shareZip", () => {
     expect(reportProgress.mock.calls.flat()).toEqual([1 / 3, 2 / 3, 1, 1]);
   });
 
-  it("shares nothing and leaves no file when cancelled", async () => {
+  it("shares nothing when cancelled", async () => {
     const services = createFakeServices();
-    const cancelledTask = { ...UNOBSERVED_TASK, isCancelled: () => true };
 
-    await expect(shareZip(services, ["Ross Sea"], ENTRIES, cancelledTask)).rejects.toThrow(
+    await expect(shareZip(services, ["Ross Sea"], ENTRIES, CANCELLED_TASK)).rejects.toThrow(
       TaskCancelledError,
     );
 
     expect(services.fileSharer.sharedFiles).toEqual([]);
+  });
+
+  it("leaves no file when cancelled", async () => {
+    const services = createFakeServices();
+
+    await expect(shareZip(services, ["Ross Sea"], ENTRIES, CANCELLED_TASK)).rejects.toThrow(
+      TaskCancelledError,
+    );
+
     expect(services.disk.files.size).toBe(0);
   });
 
   it("leaves no file when the disk is full", async () => {
     const services = createFakeServices();
-    services.storageFaults.fault = { kind: "diskFull" };
+    fillDisk({ services });
 
     await expect(shareZip(services, ["Ross Sea"], ENTRIES, UNOBSERVED_TASK)).rejects.toThrow("diskFull");
 

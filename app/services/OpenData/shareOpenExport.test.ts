@@ -1,8 +1,12 @@
 import { XMLParser, XMLValidator } from "fast-xml-parser";
-
 import { createFakeServices } from "../../../dev/fakes/createFakeServices";
-import { buildSighting, buildTrackPoint, buildVoyage, TEST_INSTANT } from "../../../tests/helpers/factories";
-import { MARKUP_NOTE } from "../../../tests/helpers/reportRecords";
+import {
+  buildSighting,
+  buildTrackPoint,
+  buildVoyage,
+  MARKUP_NOTE,
+  TEST_INSTANT,
+} from "../../../tests/helpers/factories";
 import { openSharedZip, parseCsv, readSharedText } from "../../../tests/helpers/sharedFiles";
 import { buildMeridianPoints } from "../../../tests/helpers/trackFactories";
 import { nameSighting } from "../../content/nameSighting";

@@ -1,14 +1,8 @@
-import {
-  addBoat,
-  addCheckedLanding,
-  addChecklist,
-  addLanding,
-  addSightings,
-  addWhaleEncounter,
-  generateReport,
-  MARKUP_NOTE,
-} from "../../../tests/helpers/reportRecords";
+import { MARKUP_NOTE } from "../../../tests/helpers/factories";
+import { generateReport } from "../../../tests/helpers/generateReport";
+import { addBoat, addCheckedLanding, addChecklist, addLanding } from "../../../tests/helpers/landingRecords";
 import { openSharedZip, parseCsv, readSharedText } from "../../../tests/helpers/sharedFiles";
+import { addSightings, addWhaleEncounter } from "../../../tests/helpers/sightingRecords";
 import { startDeviceWithVoyage } from "../../../tests/helpers/testDevice";
 import { BUNDLED_SITES } from "../../content/bundledSites";
 import { markDuplicates } from "../../stores/duplicateActions";

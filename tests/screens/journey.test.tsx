@@ -1,6 +1,9 @@
 import { screen } from "@testing-library/react-native";
-
-import { buildScheduleItem, buildSightingContent } from "../../tests/helpers/factories";
+import { BUNDLED_SITES } from "../../app/content/bundledSites";
+import { SPECIES_CATALOG } from "../../app/content/speciesCatalog";
+import { LandingSiteDetailScreen } from "../../app/screens/LandingSiteDetailScreen";
+import { AUTOSAVE_DELAY_MS } from "../../app/stores/createDiaryDraftStore";
+import { addLanding } from "../helpers/landingRecords";
 import {
   advanceTime,
   fillField,
@@ -9,13 +12,10 @@ import {
   renderApp,
   restartApp,
   runAndFlush,
-} from "../../tests/helpers/renderApp";
-import { startDeviceWithVoyage } from "../../tests/helpers/testDevice";
-import { buildMeridianPoints } from "../../tests/helpers/trackFactories";
-import { BUNDLED_SITES } from "../content/bundledSites";
-import { SPECIES_CATALOG } from "../content/speciesCatalog";
-import { AUTOSAVE_DELAY_MS } from "../stores/createDiaryDraftStore";
-import { LandingSiteDetailScreen } from "./LandingSiteDetailScreen";
+} from "../helpers/renderApp";
+import { logSighting } from "../helpers/sightingRecords";
+import { clearStorageFault, fillDisk, startDeviceWithVoyage } from "../helpers/testDevice";
+import { buildMeridianPoints } from "../helpers/trackFactories";
 
 const DATE = "2027-01-09";
 const DIARY_LABEL = "Diary note for 9 January 2027";
@@ -49,7 +49,7 @@ describe("with an 8-hour gap in the track", () => {
     await openJourney();
   });
 
-  it("R9: marks the day as partly estimated", () => {
+  it("marks the day as partly estimated (R9)", () => {
     expect(screen.getByText(/^Partly estimated/)).toBeOnTheScreen();
   });
 
@@ -66,7 +66,7 @@ describe("with an 8-hour gap in the track", () => {
 
 it("opens the site of a landing", async () => {
   const [site] = BUNDLED_SITES;
-  await device.records.schedule.addRecord(buildScheduleItem({ status: "done", landingSiteId: site.id }));
+  await addLanding(device, { siteName: site.name });
   await openJourney();
 
   await pressControls(site.name);
@@ -76,7 +76,7 @@ it("opens the site of a landing", async () => {
 
 it("reveals the rest of a long tally", async () => {
   for (const { id } of SPECIES_CATALOG.slice(0, 6)) {
-    await device.records.sightings.addRecord(buildSightingContent({ speciesId: id }));
+    await logSighting(device, { speciesId: id });
   }
   await openJourney();
 
@@ -111,9 +111,9 @@ describe("diary", () => {
   });
 
   it("shows a failed save and tries again", async () => {
-    device.services.storageFaults.fault = { kind: "diskFull" };
+    fillDisk(device);
     await advanceTime(device, AUTOSAVE_DELAY_MS);
-    device.services.storageFaults.fault = null;
+    clearStorageFault(device);
 
     await pressControls("Try again");
 
@@ -121,7 +121,7 @@ describe("diary", () => {
   });
 
   it("asks before leaving a note that cannot be saved", async () => {
-    device.services.storageFaults.fault = { kind: "diskFull" };
+    fillDisk(device);
 
     await pressControls("Back");
 

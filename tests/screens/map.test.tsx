@@ -1,9 +1,11 @@
 import { screen } from "@testing-library/react-native";
 import { State } from "react-native-gesture-handler";
 import { fireGestureHandler, getByGestureTestId } from "react-native-gesture-handler/jest-utils";
-
-import { buildScheduleItem, buildSightingContent } from "../../tests/helpers/factories";
-import { finishCameraAnimation, layOutMap, openMap } from "../../tests/helpers/mapScreen";
+import { MINUTE_MS } from "../../app/constants/units";
+import * as sceneModule from "../../app/domain/Map/buildMapScene";
+import * as scaleBarModule from "../../app/domain/Map/buildScaleBar";
+import { addLanding } from "../helpers/landingRecords";
+import { finishCameraAnimation, layOutMap, openMap } from "../helpers/mapScreen";
 import {
   advanceTime,
   emitFix,
@@ -12,12 +14,9 @@ import {
   renderApp,
   renderAppWithVoyage,
   runAndFlush,
-} from "../../tests/helpers/renderApp";
-import { startDeviceWithVoyage } from "../../tests/helpers/testDevice";
-import { MINUTE_MS } from "../constants/units";
-import { BUNDLED_SITES } from "../content/bundledSites";
-import * as sceneModule from "../domain/Map/buildMapScene";
-import * as scaleBarModule from "../domain/Map/buildScaleBar";
+} from "../helpers/renderApp";
+import { logSighting } from "../helpers/sightingRecords";
+import { startDeviceWithVoyage } from "../helpers/testDevice";
 
 const POSITION = { lat: -64.78, lon: -63 };
 const buildMapScene = jest.spyOn(sceneModule, "buildMapScene");
@@ -29,7 +28,7 @@ const getDrawnViewport = () => buildMapScene.mock.lastCall[0];
 async function openMapWithSightings(...sightingOverrides) {
   const device = await startDeviceWithVoyage();
   for (const overrides of sightingOverrides) {
-    await device.records.sightings.addRecord(buildSightingContent({ ...POSITION, ...overrides }));
+    await logSighting(device, { ...POSITION, ...overrides });
   }
   await renderApp(device);
   await openMap();
@@ -37,8 +36,7 @@ async function openMapWithSightings(...sightingOverrides) {
 
 async function openMapAtVisitedSite() {
   const device = await startDeviceWithVoyage();
-  const landingSiteId = BUNDLED_SITES.find(({ name }) => name === "Paulet Island").id;
-  await device.records.schedule.addRecord(buildScheduleItem({ status: "done", landingSiteId }));
+  await addLanding(device, { siteName: "Paulet Island" });
   await renderApp(device);
   await openMap();
 }
@@ -52,12 +50,17 @@ async function openMapWhileTracking() {
   return device;
 }
 
-it("shows landing sites and offers a voyage when there is none", async () => {
+it("shows landing sites without a voyage", async () => {
   await renderApp();
-
   await openMap();
 
   expect(getControl(/, landing site$/)).toBeOnTheScreen();
+});
+
+it("offers a voyage when there is none", async () => {
+  await renderApp();
+  await openMap();
+
   expect(getControl("Start a voyage")).toBeOnTheScreen();
 });
 
@@ -70,7 +73,7 @@ describe("pins", () => {
     expect(screen.getByText("Porpoising")).toBeOnTheScreen();
   });
 
-  it("lists the sightings on one spot", async () => {
+  it("lists the sightings at one position", async () => {
     await openMapWithSightings({}, { speciesId: "snow-petrel" });
 
     await pressControls("2 sightings");
@@ -106,7 +109,7 @@ describe("sites", () => {
     expect(screen.getByText("Visited · Weddell Sea")).toBeOnTheScreen();
   });
 
-  it("R17: draws a site with straight sides outdoors, unlike the round ship and pins", async () => {
+  it("draws a site with straight sides outdoors, unlike the round ship and pins (R17)", async () => {
     await openMapAtVisitedSite();
 
     await pressControls("Outdoor mode");
