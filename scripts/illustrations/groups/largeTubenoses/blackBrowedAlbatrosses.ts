@@ -1,6 +1,6 @@
 import { ALBATROSS_BILL } from "./albatrossAnatomy";
 import { BILL_BASE_LINE, DARK_EDGED_UNDERWING, MARGIN_COLOR, MOLLYMAWK } from "./mollymawkPlumage";
-import { createPortraitView } from "./portrait";
+import { addPortraitInset, createPortraitView } from "./portrait";
 import { BANKING_FROM_BELOW, FLEXED_FROM_BELOW } from "./poses";
 import { createFlightIllustration } from "./template/flight";
 import type { Tubenose, WingPattern } from "./template/types";
@@ -48,11 +48,12 @@ const BLACK_BROWED_UNDERWING: WingPattern = {
 const CAMPBELL: Tubenose = {
   ...BLACK_BROWED,
   speciesId: "campbell-albatross",
+  body: { ...MOLLYMAWK.body, head: { ...MOLLYMAWK.body.head, eye: { center: "146,-76", radius: 27 } } },
   girthScale: 0.95,
   wing: { spanScale: 0.98, chordScale: 0.88, secondaryCount: 29 },
   tail: { length: 122, width: 78, graduation: 16, colors: ["#74757c", "#303036"] },
   bill: { ...BLACK_BROWED.bill, lengthScale: 0.89, depthScale: 0.96, color: "#f3ac48" },
-  irisColor: "#f0d88a",
+  irisColor: "#f7cf68",
   headMarks: [
     { outline: "30,-60 100,-124 186,-122 270,-82 186,-62 110,-44", fill: "#50525c", opacity: 0.6, blur: 11 },
     {
@@ -78,5 +79,5 @@ export const blackBrowedAlbatrosses = [
     BLACK_BROWED_UNDERWING,
     createPortraitView(BLACK_BROWED),
   ),
-  createFlightIllustration(CAMPBELL, FLEXED_FROM_BELOW, CAMPBELL_UNDERWING),
+  addPortraitInset(createFlightIllustration(CAMPBELL, FLEXED_FROM_BELOW, CAMPBELL_UNDERWING), CAMPBELL),
 ];

@@ -3,7 +3,7 @@ import { createPortraitView } from "./portrait";
 import { BANKING_FROM_BELOW, FLEXED_FROM_BELOW } from "./poses";
 import { SHADOW_COLOR } from "./template/colors";
 import { createFlightIllustration } from "./template/flight";
-import type { BillShape, BodyShape, Tubenose, WingPattern } from "./template/types";
+import type { BillShape, BodyShape, FlightPose, Tubenose, WingPattern } from "./template/types";
 
 const GIANT_PETREL_BILL: BillShape = {
   plates: {
@@ -36,12 +36,29 @@ const GIANT_PETREL_BODY: BodyShape = {
     "-124,-78 -56,-92 26,-95 116,-78 195,-53 244,-41 264,-31 261,-25! 277,-17 273,-11! 283,-4 274,3! 277,11 261,17! 260,26 210,47 135,77 40,97 -44,94 -118,66",
 };
 
+/** The head hangs below the raised mantle. */
+const HUMPBACKED_BODY: BodyShape = {
+  ...GIANT_PETREL_BODY,
+  headPlacement: { origin: { x: -268, y: 34 }, scale: 0.35, angle: -17 },
+  torso:
+    "-150,-72 -98,-108 -30,-128 52,-120 136,-84 200,-52 244,-41 264,-31 261,-25! 277,-17 273,-11! 283,-4 274,3! 277,11 261,17! 260,26 210,45 135,70 40,88 -44,90 -124,72",
+};
+
+const HUMPBACKED_GLIDE: FlightPose = {
+  ...BANKING_FROM_BELOW,
+  bankAngle: 3,
+  nearWing: {
+    leadingEdge: "-56,-16 22,-140 84,-262 166,-370 310,-438 450,-476 594,-484",
+    trailingEdge: "160,-10 168,-98 220,-194 284,-282 390,-356 504,-422 594,-484",
+  },
+};
+
 const NECK_REGION = "200,-170 340,-170 480,-40 560,440 80,420 150,170 260,40";
 const BELLY_REGION = "-130,-70 40,-90 250,-30 240,30 40,96 -130,64";
 
 const SOUTHERN: Tubenose = {
   speciesId: "southern-giant-petrel",
-  body: GIANT_PETREL_BODY,
+  body: HUMPBACKED_BODY,
   girthScale: 1.02,
   wing: { spanScale: 0.9, chordScale: 1.12, secondaryCount: 22 },
   tail: { length: 146, width: 92, graduation: 36, colors: ["#70665e", "#463e39"] },
@@ -82,6 +99,7 @@ const SOUTHERN_UNDERWING: WingPattern = {
 const NORTHERN: Tubenose = {
   ...SOUTHERN,
   speciesId: "northern-giant-petrel",
+  body: GIANT_PETREL_BODY,
   girthScale: 0.98,
   wing: { spanScale: 0.9, chordScale: 1.08, secondaryCount: 22 },
   tail: { length: 140, width: 78, graduation: 38, colors: ["#625851", "#3b3430"] },
@@ -121,6 +139,6 @@ const NORTHERN_UNDERWING: WingPattern = {
 };
 
 export const giantPetrels = [
-  createFlightIllustration(SOUTHERN, BANKING_FROM_BELOW, SOUTHERN_UNDERWING, createPortraitView(SOUTHERN)),
+  createFlightIllustration(SOUTHERN, HUMPBACKED_GLIDE, SOUTHERN_UNDERWING, createPortraitView(SOUTHERN)),
   createFlightIllustration(NORTHERN, FLEXED_FROM_BELOW, NORTHERN_UNDERWING, createPortraitView(NORTHERN)),
 ];

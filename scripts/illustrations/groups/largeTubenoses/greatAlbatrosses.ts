@@ -1,11 +1,11 @@
 import { ALBATROSS_BILL, ALBATROSS_BODY, ALBATROSS_HEAD } from "./albatrossAnatomy";
 import { createPortraitView } from "./portrait";
-import { BANKING_FROM_ABOVE, FLEXED_FROM_ABOVE } from "./poses";
+import { BANKING_FROM_ABOVE, FLEXED_FROM_ABOVE, SOARING_FROM_ABOVE } from "./poses";
 import { WHITE_PLUMAGE } from "./template/colors";
 import { createFlightIllustration } from "./template/flight";
 import type { BodyShape, Mark, Tubenose, WingPattern } from "./template/types";
 
-const WANDERING_BODY: BodyShape = {
+const GREAT_ALBATROSS_BODY: BodyShape = {
   ...ALBATROSS_BODY,
   head: {
     ...ALBATROSS_HEAD,
@@ -15,9 +15,15 @@ const WANDERING_BODY: BodyShape = {
   headPlacement: { origin: { x: -266, y: -10 }, scale: 0.33, angle: -10 },
 };
 
+/** The head stays level in a steep bank. */
+const WANDERING_BODY: BodyShape = {
+  ...GREAT_ALBATROSS_BODY,
+  headPlacement: { origin: { x: -260, y: 26 }, scale: 0.33, angle: -26 },
+};
+
 const ROYAL_BODY: BodyShape = {
-  ...WANDERING_BODY,
-  head: { ...WANDERING_BODY.head, crown: "46,-132 110,-168 190,-186 272,-180" },
+  ...GREAT_ALBATROSS_BODY,
+  head: { ...GREAT_ALBATROSS_BODY.head, crown: "46,-132 110,-168 190,-186 272,-180" },
 };
 
 const EYELID_OUTLINE = "124,-80 136,-100 162,-101 176,-82 162,-63 138,-63";
@@ -39,7 +45,7 @@ const WANDERING: Tubenose = {
   speciesId: "wandering-albatross",
   body: WANDERING_BODY,
   girthScale: 1.04,
-  wing: { spanScale: 1.06, chordScale: 0.87, secondaryCount: 34 },
+  wing: { spanScale: 1.02, chordScale: 0.94, secondaryCount: 40 },
   tail: {
     length: 120,
     width: 72,
@@ -73,20 +79,23 @@ const WANDERING: Tubenose = {
 
 const WANDERING_UPPERWING: WingPattern = {
   ...BLACK_UPPERWING,
-  covertColor: WHITE_PLUMAGE,
   patches: [
     {
-      polygon: "14,130 22,78 36,60 45,32 49,-40 110,-40 110,130",
-      color: "#383436",
-      softness: 3,
-      scatter: 12,
+      polygon: "-20,-30 6,-30 9,10 16,17 32,19 43,25 49,42 45,66 36,84 16,96 -20,110",
+      color: WHITE_PLUMAGE,
+      softness: 8,
+      scatter: 3,
     },
   ],
 };
 
+// The default crop clips the bill at the bankAngle of SOARING_FROM_ABOVE.
+const WANDERING_THUMBNAIL_CROP = { left: 172, top: 176, size: 330 };
+
 const ANTIPODEAN: Tubenose = {
   ...WANDERING,
   speciesId: "antipodean-albatross",
+  body: GREAT_ALBATROSS_BODY,
   girthScale: 0.97,
   wing: { spanScale: 1.02, chordScale: 0.85, secondaryCount: 32 },
   tail: { length: 118, width: 64, graduation: 20, colors: [WHITE_PLUMAGE, "#b9b0a6", "#3d342f", "#2e2826"] },
@@ -176,7 +185,15 @@ const NORTHERN_ROYAL_UPPERWING: WingPattern = {
 };
 
 export const greatAlbatrosses = [
-  createFlightIllustration(WANDERING, BANKING_FROM_ABOVE, WANDERING_UPPERWING, createPortraitView(WANDERING)),
+  {
+    ...createFlightIllustration(
+      WANDERING,
+      SOARING_FROM_ABOVE,
+      WANDERING_UPPERWING,
+      createPortraitView(WANDERING),
+    ),
+    thumbnailCrop: WANDERING_THUMBNAIL_CROP,
+  },
   createFlightIllustration(
     SOUTHERN_ROYAL,
     FLEXED_FROM_ABOVE,

@@ -1,13 +1,14 @@
 import { parseLandmarks, type Point } from "../../drawing/geometry";
-import type { IllustrationView } from "../../types";
+import type { IllustrationView, SpeciesIllustration } from "../../types";
 import { scaleByLightness, SHADOW_COLOR } from "./template/colors";
 import { buildBillTipOutline, buildHeadOutline, drawEyeAndBill, drawHeadPlumage } from "./template/head";
 import { drawMarks } from "./template/marks";
 import { fitToFrame, transformDrawing } from "./template/placement";
 import { drawFeatheredPart } from "./template/plumage";
-import type { Mark, Tubenose } from "./template/types";
+import type { Mark, Placement, Tubenose } from "./template/types";
 
 const TILT_ANGLE = -7;
+const INSET_PLACEMENT: Placement = { origin: { x: 670, y: 516 }, scale: 0.42, angle: 0 };
 const NECK = "358,-148 418,-74 450,30 468,170 500,310 560,450! 70,390! 96,292 120,206 112,136";
 // Continues below the fade so that the lower edge receives no shadow.
 const NECK_VOLUME =
@@ -58,4 +59,11 @@ function drawPortrait(bird: Tubenose): string {
 
 export function createPortraitView(bird: Tubenose): IllustrationView {
   return { caption: "Head and bill", draw: () => drawPortrait(bird) };
+}
+
+/** Adds a portrait of `bird` to the lower right corner of the main view of `illustration`. */
+export function addPortraitInset(illustration: SpeciesIllustration, bird: Tubenose): SpeciesIllustration {
+  const { mainView } = illustration;
+  const draw = () => [mainView.draw(), transformDrawing(INSET_PLACEMENT, drawPortrait(bird))];
+  return { ...illustration, mainView: { ...mainView, draw } };
 }

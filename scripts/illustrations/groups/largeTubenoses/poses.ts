@@ -35,6 +35,20 @@ export const BANKING_FROM_ABOVE: FlightPose = {
   legsOverBody: [],
 };
 
+/** A steep bank that shows the full span of both wings. */
+export const SOARING_FROM_ABOVE: FlightPose = {
+  ...BANKING_FROM_ABOVE,
+  bankAngle: 20,
+  nearWing: {
+    leadingEdge: "-80,4 -128,116 -208,232 -282,346 -316,476 -316,590 -288,700",
+    trailingEdge: "146,4 42,142 -54,270 -138,388 -200,498 -252,602 -288,700",
+  },
+  farWing: {
+    leadingEdge: "-76,-54 -12,-188 50,-326 126,-458 276,-556 428,-618 590,-646",
+    trailingEdge: "146,-40 152,-156 194,-272 252,-382 362,-478 480,-568 590,-646",
+  },
+};
+
 /** The wrists are pushed forward and the hands swept back, as in a strong wind. */
 export const FLEXED_FROM_BELOW: FlightPose = {
   ...BANKING_FROM_BELOW,

@@ -49,25 +49,6 @@ export const GLIDING_FROM_ABOVE: FlightPose = {
   legsOverBody: [],
 };
 
-export const GLIDING_FROM_BELOW: FlightPose = {
-  caption: "Adult from below",
-  wingSurface: "underwing",
-  bankAngle: 10,
-  nearWing: {
-    leadingEdge: "-106,-26 -90,-96 -80,-166 -46,-242 68,-352 220,-424 392,-452",
-    trailingEdge: "120,-24 128,-80 146,-134 172,-188 242,-268 326,-354 392,-452",
-  },
-  farWing: {
-    leadingEdge: "-90,46 -108,96 -138,142 -154,192 -140,270 -98,334 -34,380",
-    trailingEdge: "120,44 94,94 70,136 50,178 28,246 4,314 -34,380",
-  },
-  legsBehindBody: [],
-  legsOverBody: [
-    { heel: { x: 176, y: 10 }, angle: -2, footAngle: 0, spread: 0.11 },
-    { heel: { x: 172, y: 28 }, angle: -2, footAngle: 2, spread: 0.13 },
-  ],
-};
-
 const RIPPLE_COLOR = "#5f97b8";
 
 /** The near wing shows its underside and the far wing its upper side. */

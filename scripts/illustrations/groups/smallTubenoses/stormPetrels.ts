@@ -3,13 +3,7 @@ import { WHITE_PLUMAGE } from "../largeTubenoses/template/colors";
 import { createFlightView } from "../largeTubenoses/template/flight";
 import type { Mark, Tubenose, WingPattern } from "../largeTubenoses/template/types";
 import { BODY_FEATHER_EDGE, HEAD_FEATHER_EDGE } from "./featherEdges";
-import {
-  GLIDING_FROM_ABOVE,
-  GLIDING_FROM_BELOW,
-  PATTERING,
-  STORM_PETREL_BILL,
-  STORM_PETREL_BODY,
-} from "./stormPetrelAnatomy";
+import { GLIDING_FROM_ABOVE, PATTERING, STORM_PETREL_BILL, STORM_PETREL_BODY } from "./stormPetrelAnatomy";
 
 const BARE_PART_COLOR = "#252427";
 const DARK_LORES: Mark = {
@@ -52,68 +46,6 @@ const WILSONS_UNDERWING: WingPattern = {
   primaryColors: ["#625a56", "#2d2929"],
   secondaryColors: ["#625a56", "#383332"],
   patches: [{ polygon: "-4,42 -4,70 66,70 66,36", color: "#605650", softness: 8 }],
-};
-
-const BLACK_BELLIED: Tubenose = {
-  speciesId: "black-bellied-storm-petrel",
-  body: STORM_PETREL_BODY,
-  girthScale: 1.08,
-  wing: { spanScale: 1.02, chordScale: 1.06, secondaryCount: 12, covertScale: 0.8, tipWidth: 0.19 },
-  tail: { length: 150, width: 92, graduation: 6, colors: ["#4a4649", "#333033"] },
-  legs: { tarsusLength: 132, toeLength: 58, color: "#19181b" },
-  bill: { shape: STORM_PETREL_BILL, lengthScale: 0.94, depthScale: 1, color: BARE_PART_COLOR },
-  bodyColor: "#383436",
-  mantleColor: "#353133",
-  headMarks: [
-    DARK_LORES,
-    {
-      region: "40,40 130,50 170,120 90,100",
-      spacing: 14,
-      fill: "#cfcbc6",
-      opacity: 0.5,
-      thickness: 0.5,
-      blur: 2,
-    },
-  ],
-  bodyMarks: [
-    {
-      ...BODY_FEATHER_EDGE,
-      outline: "-56,-50! -68,0 -76,50 -50,110! 150,90! 166,20 196,-24 204,-70! 140,-80! 120,-40",
-      fill: WHITE_PLUMAGE,
-    },
-    {
-      ...BODY_FEATHER_EDGE,
-      outline: "-90,14! -40,40 30,45 100,33 180,2! 190,40! 104,48 30,60 -36,62 -90,80!",
-      fill: "#383436",
-    },
-  ],
-};
-
-const BLACK_BELLIED_FROM_ABOVE: Tubenose = {
-  ...BLACK_BELLIED,
-  legs: { ...BLACK_BELLIED.legs, tarsusLength: 102 },
-  bodyMarks: [
-    {
-      ...BODY_FEATHER_EDGE,
-      outline: "154,-80! 146,-30 100,0 -60,10! -50,64! 60,66 160,30 270,4! 270,-70!",
-      fill: WHITE_PLUMAGE,
-    },
-  ],
-};
-
-const BLACK_BELLIED_UNDERWING: WingPattern = {
-  covertColor: "#353133",
-  primaryColors: ["#858286", "#484549", "#272528"],
-  secondaryColors: ["#a3a1a3", "#666367", "#383538"],
-  patches: [
-    { polygon: "-9,22 -9,80 60,80 65,46 60,28 48,22", color: WHITE_PLUMAGE, softness: 3, scatter: 2 },
-  ],
-};
-
-const BLACK_BELLIED_UPPERWING: WingPattern = {
-  ...WILSONS_UPPERWING,
-  covertColor: "#353133",
-  patches: [{ polygon: "-4,50 -4,70 50,70 50,42", color: "#59514d", softness: 8 }],
 };
 
 const GREY_BACKED: Tubenose = {
@@ -195,11 +127,6 @@ export const stormPetrels: SpeciesIllustration[] = [
     speciesId: WILSONS.speciesId,
     mainView: createFlightView(WILSONS, GLIDING_FROM_ABOVE, WILSONS_UPPERWING),
     secondView: createFlightView(WILSONS, PATTERING, WILSONS_UNDERWING, WILSONS_UPPERWING),
-  },
-  {
-    speciesId: BLACK_BELLIED.speciesId,
-    mainView: createFlightView(BLACK_BELLIED, GLIDING_FROM_BELOW, BLACK_BELLIED_UNDERWING),
-    secondView: createFlightView(BLACK_BELLIED_FROM_ABOVE, GLIDING_FROM_ABOVE, BLACK_BELLIED_UPPERWING),
   },
   {
     speciesId: GREY_BACKED.speciesId,

@@ -22,7 +22,7 @@ import {
 } from "./feather";
 import { getTractStyle, type WingPlumage } from "./foldedWing";
 import { applyMask, fitToViewBox, placeDrawing, placeLandmarks } from "./placement";
-import { drawMarks, type Mark } from "./marks";
+import { drawMarks } from "./marks";
 
 /** The near wing, spread along the positive y axis from the spine at y = 0. */
 interface SpreadWingShape {
@@ -45,7 +45,6 @@ interface FlyingBird {
   shape: FlyingShape;
   body: BodyPlumage;
   wing: WingPlumage;
-  wingMarks?: readonly Mark[];
   leadingEdgeColor: string;
   tail: FeatherStyle;
 }
@@ -77,7 +76,7 @@ function placeCoverts(fan: FeatherFan, lengths: readonly number[], style: Feathe
   );
 }
 
-function drawSpreadWing({ shape, wing: plumage, wingMarks, leadingEdgeColor }: FlyingBird): Drawing {
+function drawSpreadWing({ shape, wing: plumage, leadingEdgeColor }: FlyingBird): Drawing {
   const { leadingEdge, covertEdge, primaries, secondaries } = shape.wing;
   const { fill } = plumage.base;
   const feathers = [
@@ -107,7 +106,6 @@ function drawSpreadWing({ shape, wing: plumage, wingMarks, leadingEdgeColor }: F
       colors: ["#fff", "#000"],
       opacity: 0.1,
     }),
-    drawMarks(wingMarks),
     drawStroke({ path: leadingEdge, fill: leadingEdgeColor, width: 8, blur: 1.5 }),
     drawShading(volume, { shade: 0, light: 0.08, gloss: 0 }),
   ];
@@ -119,7 +117,7 @@ function projectLandmarks(landmarks: Landmarks, { spanScale, sweep }: Projection
 }
 
 /** Drops the nape and foreneck landmarks, which curve down into an upright neck. */
-function extendNeck(head: Head): Head {
+export function extendNeck(head: Head): Head {
   return {
     ...head,
     crown: parseLandmarks(head.crown).slice(0, -2),

@@ -1,9 +1,8 @@
 import type { Head } from "../anatomy/body";
-import { createFlightView, type FlyingShape } from "../anatomy/flyingBird";
 import type { WingPlumage } from "../anatomy/foldedWing";
-import type { Mark } from "../anatomy/marks";
 import type { StandingBird } from "../anatomy/standingBird";
 import { WHITE_BODY, WHITE_FEATHER } from "../anatomy/whitePlumage";
+import { drawFlyingKelpGull } from "./kelpGullFlight";
 
 const HEAD: Head = {
   crown: "-60,4! -42,-12 -12,-30 30,-37 70,-24 98,10 114,62",
@@ -26,32 +25,6 @@ const WING: WingPlumage = {
   patches: [{ region: "79,4! 91,12 98,44 99,74 90,96 72,100! 87,84 89,58 85,28", style: WHITE_FEATHER }],
   primaries: { fill: "#141519", tip: { color: "#ffffff", length: 14 } },
 };
-
-const FLYING_SHAPE: FlyingShape = {
-  bankAngle: 40,
-  head: { origin: "-206,10", scale: 0.64, angle: -24 },
-  back: "-90,-32 20,-44 130,-34 270,-26",
-  belly: "-160,66 -90,88 20,94 140,68 270,52",
-  tails: [{ bases: "170,-10 170,36", tips: "322,-52 340,12 322,78", count: 10, width: 28 }],
-  wing: {
-    leadingEdge: "-76,-14! -82,60 -112,180 -134,290 -116,390 -84,470 -50,540!",
-    covertEdge: "-70,440 -84,320 -66,190 -40,70 -36,-14!",
-    primaries: {
-      bases: "-96,310 -98,380 -80,440",
-      tips: "84,390 96,490 106,600 106,700 90,770",
-      count: 10,
-      width: 42,
-    },
-    secondaries: {
-      bases: "-64,-10 -76,110 -108,300",
-      tips: "122,0 124,90 104,230 86,366",
-      count: 19,
-      width: 32,
-    },
-  },
-};
-
-const PRIMARY_MIRROR: Mark = { center: "58,712", radiusX: 17, radiusY: 9, angle: 60, fill: "#fff" };
 
 export const kelpGull: StandingBird = {
   speciesId: "kelp-gull",
@@ -79,13 +52,5 @@ export const kelpGull: StandingBird = {
   wing: WING,
   tail: WHITE_FEATHER,
   legColor: "#bdb85e",
-  secondView: createFlightView({
-    head: HEAD,
-    shape: FLYING_SHAPE,
-    body: WHITE_BODY,
-    wing: WING,
-    wingMarks: [PRIMARY_MIRROR],
-    leadingEdgeColor: "#fff",
-    tail: WHITE_FEATHER,
-  }),
+  secondView: { caption: "In flight", draw: () => drawFlyingKelpGull(HEAD) },
 };

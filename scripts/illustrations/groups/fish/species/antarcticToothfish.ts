@@ -1,8 +1,8 @@
 import type { Fish } from "../template/types";
 
 export const ANTARCTIC_TOOTHFISH: Fish = {
-  back: "56,452 64,438 82,426 132,396 210,366 320,344 440,338 580,352 720,382 850,414 936,426 990,422",
-  belly: "56,452 64,482 122,522 216,556 340,578 470,580 600,562 730,530 850,500 936,488 990,492",
+  back: "34,448 36,435 48,432 66,441! 70,428 88,417 138,398 212,372 320,346 440,338 580,352 720,382 850,414 936,426 990,422",
+  belly: "34,448 52,478 120,522 216,556 340,578 470,580 600,562 730,530 850,500 936,488 990,492",
   colors: ["#5b574a", "#7b7665", "#9a9582", "#b8b4a3", "#d8d5c9"],
   gloss: 0.16,
   blotches: [
@@ -30,8 +30,8 @@ export const ANTARCTIC_TOOTHFISH: Fish = {
   scales: { rowCount: 27, columnCount: 156, opacity: 0.18 },
   lateralLines: ["336,390 460,374 640,394 890,436", "730,458 860,458 990,457"],
   head: {
-    eye: { center: "158,416", radius: 14, irisColor: "#b0a47a" },
-    gape: "64,439 98,456 142,476 186,494",
+    eye: { center: "160,420", radius: 14, irisColor: "#b0a47a" },
+    gape: "54,436 98,456 142,476 186,494",
     lips: { width: 16, color: "#918c7a" },
     teeth: { count: 14, length: 4.5 },
     nostril: "114,422",

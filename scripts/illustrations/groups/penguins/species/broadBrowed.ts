@@ -59,7 +59,7 @@ export const FIORDLAND: Penguin = {
     profile: "-58,172 -66,122 -84,86 -106,63! -92,-9! -64,-44 -12,-66 52,-70 116,-48 162,6 188,80",
     hood: "-200,164! -62,160 -6,160 48,152 88,178",
     pattern: {
-      patches: [{ ...BROW_STYLE, outline: "-78,-6! -46,-32 10,-44 90,-38! 86,-12! 10,-20 -36,-15" }],
+      patches: [{ ...BROW_STYLE, outline: "-78,-6! -46,-32 6,-42 56,-30 92,6! 68,16! 42,-10 4,-20 -36,-15" }],
       streaks: CHEEK_STRIPES.map((region) => ({
         region,
         count: 46,
@@ -83,8 +83,8 @@ export const FIORDLAND: Penguin = {
     eye: { radius: 11, irisColor: "#7f2e1e", ringColor: "#3b3438" },
     crest: [
       {
-        guides: ["10,-40 96,-44 154,-14 184,36", "20,-22 76,-14 114,16 132,66"],
-        count: 64,
+        guides: ["6,-40 76,-22 120,38 138,124", "20,-20 58,4 80,54 84,122"],
+        count: 84,
         width: 4,
         colors: YELLOW_PLUMES,
       },

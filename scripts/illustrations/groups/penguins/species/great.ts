@@ -8,8 +8,8 @@ export const KING: Penguin = {
       washes: [{ outline: "-36,-26 34,-50 64,-22 4,-10", fill: "#4a5a30", opacity: 0.22, blur: 12 }],
       patches: [
         {
-          outline: "72,2 108,14 124,58 106,110 72,150 58,190 24,204! -4,196! 28,166 52,130 54,90 48,38",
-          fill: { axis: "84,14 64,194", colors: ["#fcc222", "#f9a716", "#ec7e12"] },
+          outline: "70,0 110,12 126,58 108,110 72,150 58,190 24,204! -4,196! 28,166 52,130 50,90 42,38",
+          fill: { axis: "84,14 64,194", colors: ["#fb9410", "#f67c0c", "#e8660c"] },
           roughness: 4,
         },
       ],
@@ -39,7 +39,7 @@ export const KING: Penguin = {
   flank: "582,245 576,305 615,385 662,490 668,620 667,715 690,800!",
   breastWash: {
     outline: "440,150! 640,150! 640,390! 440,390!",
-    fill: { axis: "565,180 572,380", colors: ["#ec7c12", "#f9b91e", "#fbe27c", "#fdf5d2", "#fefdfa"] },
+    fill: { axis: "565,180 572,380", colors: ["#e8660c", "#f9b01c", "#fbe27c", "#fdf5d2", "#fefdfa"] },
   },
   pattern: {
     patches: [

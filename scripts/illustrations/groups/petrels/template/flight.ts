@@ -11,7 +11,7 @@ import { drawShadedTracts } from "./tract";
 import type { Anatomy, ViewPlumage } from "./types";
 import { createWingProjection, drawWing, WING_EXTREMITIES } from "./wing";
 
-interface FlyingBird extends ViewPlumage {
+export interface FlyingBird extends ViewPlumage {
   anatomy: Anatomy;
   pose: FlightPose;
 }
@@ -52,11 +52,13 @@ function drawFlyingBird(bird: FlyingBird): Drawing {
   const { projectBody, projectTail, projectNearWing, projectFarWing, fit } = buildLayout(bird);
   const { surface, bankAngle } = bird.pose;
   const bodyForm = FLIGHT_BODY_FORMS[surface];
+  const feet = bird.feet ? drawFeet(bird.feet, projectBody) : [];
   return transformGroup(`${fit.transform} rotate(${bankAngle})`, [
     drawWing(surface, bird.wing, projectFarWing),
+    surface === "dorsal" ? feet : [],
     drawTail(bird.tail, projectTail),
     fadeDrawing(TAIL_COVERT_FADE_AXIS, drawBody(bodyForm, bird.anatomy, bird.body, projectBody)),
-    bird.feet ? drawFeet(bird.feet, projectBody) : [],
+    surface === "ventral" ? feet : [],
     applyMask(drawMarking(NEAR_WING_MASKS[surface]), drawWing(surface, bird.wing, projectNearWing)),
     surface === "dorsal"
       ? fadeDrawing(SCAPULAR_FADE_AXIS, drawShadedTracts(SCAPULARS, bird.body, projectBody, bodyForm.outline))

@@ -98,9 +98,9 @@ const ADULT: Seal = {
       colors: ["#5c6269", "#31353c"],
     },
     {
-      kind: "trueFore",
-      transform: "translate(468 540) rotate(25) scale(1.1 .86)",
-      colors: ["#7d8388", "#33383f"],
+      kind: "longTrueFore",
+      transform: "translate(446 536) rotate(16) scale(.98 .9)",
+      colors: ["#666d74", "#2b3037"],
     },
   ],
   ground: { surface: "ice", level: 616, contactLine: "350,590 500,612 760,610 960,598 1130,606" },

@@ -3,41 +3,40 @@ import type { SealHead } from "../template/head";
 import { createSealView, type Seal } from "../template/seal";
 
 const MUZZLE_PATCHES = [
-  { outline: "0,24 -26,2 -56,8 -68,36 -50,58 -18,56", fill: "#d6d2c6", opacity: 0.9, blur: 6 },
-  { outline: "2,24 30,0 70,4 96,32 80,58 36,62 8,50", fill: "#dcd8cc", opacity: 0.9, blur: 7 },
-  { outline: "-44,66 10,60 84,68 60,102 -14,102", fill: "#cfcbc0", opacity: 0.85, blur: 8 },
-  { outline: "46,-84 72,-106 112,-96 84,-86", fill: "#dcd8cc", opacity: 0.65, blur: 6 },
-  { outline: "-60,-88 -40,-106 -18,-88 -38,-88", fill: "#dcd8cc", opacity: 0.65, blur: 6 },
+  { outline: "-6,22 -26,6 -48,14 -48,44 -22,54", fill: "#c2bfb5", opacity: 0.7, blur: 7 },
+  { outline: "0,24 32,4 78,8 112,32 84,56 30,58 4,46", fill: "#cbc8bd", opacity: 0.75, blur: 11 },
+  { outline: "-26,64 30,66 116,58 170,110 110,160 0,108", fill: "#bdbbb0", opacity: 0.7, blur: 14 },
+  { outline: "62,-68 86,-88 124,-82 96,-72", fill: "#dcd8cc", opacity: 0.4, blur: 7 },
 ];
 
 const HEAD: SealHead = {
-  contour: "-44,160 -54,100 -60,66 -73,36 -72,4 -79,-36 -72,-84 -42,-130 20,-160 100,-166 186,-146",
+  contour:
+    "96,176 50,126 4,100 -18,78 -22,60! -40,46 -44,18 -32,-12 -16,-36 -10,-68 14,-104 64,-132 136,-142 210,-128 268,-104",
   patches: [
-    { outline: "-90,-40 -50,-150 100,-190 220,-120 200,10 110,10 0,-10", fill: "#565c65", blur: 18 },
+    { outline: "-40,-20 -20,-140 130,-190 320,-130 300,30 160,10 40,-8", fill: "#4d545e", blur: 18 },
     ...MUZZLE_PATCHES,
   ],
-  hollows: ["44,-50 54,-16 98,4", "-26,-52 -36,-18 -62,-2", "-40,104 30,122 120,96 180,30"],
-  ridges: ["2,-28 6,-70 20,-130", "100,-10 140,-14 170,-44"],
-  creases: ["-44,140 50,166 160,126 224,30"],
+  hollows: ["60,-42 70,-12 120,8", "10,104 100,116 190,84 236,20"],
+  ridges: ["6,-28 32,-62 66,-108", "124,0 166,-6 200,-34"],
   eyes: [
-    { center: "86,-54", radiusX: 25, radiusY: 25, angle: 10 },
-    { center: "-47,-58", radiusX: -17, radiusY: 24, angle: -6 },
+    { center: "104,-44", radiusX: 26, radiusY: 22, angle: 4 },
+    { center: "0,-56", radiusX: -9, radiusY: 18, angle: 14 },
   ],
-  nosePad: "-29,-16 -2,-23 30,-16 26,4 1,25! -23,4",
-  nostrils: ["-22,-13 -11,-2 -4,16", "23,-13 12,-2 5,16"],
-  lips: ["1,18 1,34 1,50", "3,42 -20,58 -56,56", "-1,42 30,62 72,61 106,42"],
+  nosePad: "-27,-10 -4,-18 26,-13 19,4 -6,19! -23,5",
+  nostrils: ["-23,-9 -15,0 -10,13", "19,-10 7,-1 -1,13"],
+  lips: ["-6,16 -7,32 -6,48", "-5,44 -18,56 -34,53", "-7,44 24,59 70,60 106,52 124,41"],
   whiskers: [
-    { topRow: "30,18 70,14", bottomRow: "24,48 76,48", angles: [-6, 36], length: 90, color: "#efe9da" },
-    { topRow: "-24,18 -52,14", bottomRow: "-18,46 -54,46", angles: [186, 146], length: 74, color: "#8b867c" },
+    { topRow: "28,18 76,16", bottomRow: "20,46 82,48", angles: [4, 44], length: 76, color: "#ddd7c8" },
+    { topRow: "-22,20 -38,16", bottomRow: "-18,44 -34,44", angles: [176, 136], length: 54, color: "#8b867c" },
   ],
 };
 
 const ADULT: Seal = {
   head: HEAD,
-  headPose: { nose: "122,384", angle: -6, scale: 0.54 },
+  headPose: { nose: "72,392", angle: 0, scale: 0.52 },
   trunk:
-    "280,308 370,300 490,286 620,300 750,356 860,440 940,498 1004,520 1004,572 930,592 800,618 620,630 440,626 290,602 186,556 130,508",
-  spine: "110,370 240,420 480,450 760,490 1000,546",
+    "272,332 366,304 490,284 620,298 750,356 860,440 940,498 1004,520 1004,572 930,592 800,618 620,630 440,626 300,608 206,572 152,526",
+  spine: "70,384 240,420 480,450 760,490 1000,546",
   coat: "#8f9291",
   gloss: 0.13,
   patches: [
@@ -73,6 +72,14 @@ const ADULT: Seal = {
       opacity: 0.6,
       angle: 8,
     },
+    {
+      region: "130,460 200,400 220,350 290,350 280,480 180,520",
+      count: 70,
+      radius: 4.5,
+      fill: "#d3d1c6",
+      opacity: 0.4,
+      angle: 30,
+    },
   ],
   scratches: [
     {
@@ -86,7 +93,7 @@ const ADULT: Seal = {
     },
   ],
   ridges: ["340,340 500,326 680,366"],
-  creases: ["272,320 282,420 210,520", "920,496 930,540 916,588"],
+  creases: ["244,340 254,430 190,530", "920,496 930,540 916,588"],
   tail: {
     outline: "964,508! 1012,510 1048,520 1016,532 964,532!",
     fill: "#484f59",
@@ -116,19 +123,19 @@ const ADULT: Seal = {
 
 const PUP: Seal = {
   head: { ...HEAD, patches: MUZZLE_PATCHES },
-  headPose: { nose: "180,370", angle: 7, scale: 0.98 },
-  trunk: "450,312 540,350 660,376 790,440 890,506 950,530 950,590 860,610 700,630 520,636 340,626 200,590",
-  spine: "170,340 330,420 540,490 760,520 950,560",
+  headPose: { nose: "130,380", angle: 4, scale: 0.9 },
+  trunk: "446,336 540,352 660,376 790,440 890,506 950,530 950,590 860,610 700,630 520,636 350,626 246,594",
+  spine: "130,360 330,420 540,490 760,520 950,560",
   coat: { axis: "560,330 520,640", colors: ["#8d8474", "#b0a692", "#d2cab6"] },
   manes: [
     {
-      region: "360,250 520,346 780,440 930,560 700,628 300,616 170,540 340,480",
+      region: "340,290 520,352 780,440 930,560 700,628 300,616 220,540 340,480",
       tuftCount: 1500,
       hairLength: 18,
       colors: ["#6f675a", "#e2dac6", "#b8ae99"],
     },
   ],
-  creases: ["462,334 466,450 390,560", "790,476 798,536 782,600"],
+  creases: ["420,336 426,450 350,560", "790,476 798,536 782,600"],
   farFlippers: [
     {
       kind: "trueHind",
@@ -144,12 +151,12 @@ const PUP: Seal = {
     },
     { kind: "trueFore", transform: "translate(450 554) rotate(28) scale(1)", colors: ["#b0a692", "#665f55"] },
   ],
-  ground: { surface: "ice", level: 630, contactLine: "170,592 340,628 600,636 900,610 1130,614" },
+  ground: { surface: "ice", level: 630, contactLine: "230,596 340,628 600,636 900,610 1130,614" },
 };
 
 export const weddellSeal: SpeciesIllustration = {
   speciesId: "weddell-seal",
   mainView: createSealView("Adult", ADULT),
   secondView: createSealView("Pup", PUP),
-  thumbnailCrop: { left: 20, top: 230, size: 320 },
+  thumbnailCrop: { left: 10, top: 250, size: 310 },
 };

@@ -78,6 +78,23 @@ const TRUE_FORE: FlipperAnatomy = {
   creases: ["30,-36 38,0 30,40"],
 };
 
+const LONG_TRUE_FORE: FlipperAnatomy = {
+  ...TRUE_FORE,
+  outline:
+    "-60,-56! 10,-44 80,-46 140,-44 178,-34 184,-27! 218,-20 224,-12! 260,-4 265,4! 300,14 304,21! 338,35 324,44 240,52 150,52 70,46 10,48 -60,56!",
+  colorAxis: "10,0 260,0",
+  castShadow: "60,40 180,-20 260,0 348,48 220,70",
+  digits: [
+    "90,-28 134,-32 178,-32",
+    "100,-13 160,-16 218,-17",
+    "110,2 186,0 260,-1",
+    "120,17 210,18 300,16",
+    "140,34 240,37 332,34",
+  ],
+  clawPosition: undefined,
+  ridges: ["30,20 140,30 280,36"],
+};
+
 const TRUE_HIND: FlipperAnatomy = {
   outline:
     "-80,-36! -14,-29 30,-36 84,-43 140,-41 180,-33 184,-23 166,-15 158,-4 157,8 170,20 194,30 196,41 160,49 100,50 40,41 -14,32 -80,38!",
@@ -94,6 +111,7 @@ const ANATOMY_BY_KIND = {
   earedFarFore: EARED_FAR_FORE,
   earedHind: EARED_HIND,
   trueFore: TRUE_FORE,
+  longTrueFore: LONG_TRUE_FORE,
   trueHind: TRUE_HIND,
 };
 const CLAW_LENGTH_FRACTION = 0.16;
