@@ -1,3 +1,5 @@
+import { useStore } from "zustand";
+
 import { ChecklistSection } from "../components/Checklist/ChecklistSection";
 import { GradientTile } from "../components/Common/GradientTile";
 import { Screen } from "../components/Common/Screen";
@@ -10,11 +12,13 @@ import { isChecklistOpen } from "../domain/Checklist/landingChecklists";
 import { findNextItem } from "../domain/Schedule/scheduleTiming";
 import { formatShortDate, formatVoyageProgress } from "../domain/Time/formatTime";
 import { useLandingChecklists } from "../hooks/Checklist/useLandingChecklists";
+import { useActionContext } from "../hooks/Common/useActionContext";
 import { useScheduleItems } from "../hooks/Schedule/useScheduleItems";
 import { useActiveVoyage } from "../hooks/Voyage/useActiveVoyage";
 import { useShipTime } from "../hooks/Voyage/useShipTime";
+import { getQuickLogStore } from "../stores/createQuickLogStore";
 import type { ScreenProps } from "../types/navigation";
-import { joinParts } from "../utils/formatText";
+import { formatCount, joinParts } from "../utils/formatText";
 
 export function GuideDashboardScreen({ navigation }: ScreenProps<"GuideDashboard">) {
   const voyage = useActiveVoyage();
@@ -22,6 +26,8 @@ export function GuideDashboardScreen({ navigation }: ScreenProps<"GuideDashboard
   const landings = useScheduleItems().filter(({ type }) => type === "landing");
   const nextLanding = findNextItem(landings, utcOffsets, now);
   const openChecklists = useLandingChecklists().filter(isChecklistOpen);
+  const quickLog = getQuickLogStore(useActionContext());
+  const unsavedCount = useStore(quickLog, (state) => state.unsavedSightings.length);
 
   return (
     <Screen
@@ -37,7 +43,11 @@ export function GuideDashboardScreen({ navigation }: ScreenProps<"GuideDashboard
         gradient="raspberry"
         icon="flash"
         title="Quick Log"
-        subtitle="One tap for each sighting"
+        subtitle={
+          unsavedCount > 0
+            ? `${formatCount(unsavedCount, "sighting")} not saved`
+            : "One tap for each sighting"
+        }
         onPress={() => navigation.navigate("QuickLog")}
       />
       <ChecklistSection

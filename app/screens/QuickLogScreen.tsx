@@ -12,7 +12,7 @@ import { useDiscardGuard } from "../hooks/Common/useDiscardGuard";
 import { useTodaySightings } from "../hooks/QuickLog/useTodaySightings";
 import { usePositionWatch } from "../hooks/Tracking/usePosition";
 import { useActiveVoyage } from "../hooks/Voyage/useActiveVoyage";
-import { createQuickLogStore } from "../stores/createQuickLogStore";
+import { getQuickLogStore } from "../stores/createQuickLogStore";
 
 export function QuickLogScreen() {
   const voyage = useActiveVoyage();
@@ -25,13 +25,13 @@ export function QuickLogScreen() {
 }
 
 function VoyageQuickLog() {
-  const context = useActionContext();
   const todaySightings = useTodaySightings();
-  const [quickLog] = useState(() => createQuickLogStore(context));
+  const quickLog = getQuickLogStore(useActionContext());
+  const hasUnsavedSightings = useStore(quickLog, (state) => state.unsavedSightings.length > 0);
   const [isPickingSpecies, setIsPickingSpecies] = useState(false);
   const [countedSpeciesId, setCountedSpeciesId] = useState<string | null>(null);
   usePositionWatch();
-  useDiscardGuard(useStore(quickLog, (state) => state.unsavedSightings.length > 0));
+  useDiscardGuard(hasUnsavedSightings, quickLog.discardUnsavedSightings);
 
   function selectSpecies(speciesId: string) {
     setIsPickingSpecies(false);

@@ -3,7 +3,9 @@ import { SECOND_MS } from "../constants/units";
 import { getFreshPosition } from "../domain/Sightings/sightingPosition";
 import type { RecordContent } from "../types/record";
 import type { Sighting } from "../types/sighting";
+import { getOrCreate } from "../utils/getOrCreate";
 import type { ActionContext } from "./actionContext";
+import type { VoyageRecords } from "./createVoyageRecords";
 import { getActiveRecords, getSightingAuthor } from "./selectors";
 
 export type QuickSighting = RecordContent<Sighting> & { id: string };
@@ -19,7 +21,13 @@ const UNDO_TIMEOUT_MS = 5 * SECOND_MS;
 
 export type QuickLogStore = ReturnType<typeof createQuickLogStore>;
 
-/** The state of one visit to Quick Log. */
+const storesByVoyage = new WeakMap<VoyageRecords, QuickLogStore>();
+
+/** Returns the active voyage's store. It outlives the screen, so that locking keeps `unsavedSightings`. */
+export function getQuickLogStore(context: ActionContext): QuickLogStore {
+  return getOrCreate(storesByVoyage, getActiveRecords(context.stores), () => createQuickLogStore(context));
+}
+
 export function createQuickLogStore({ services, stores }: ActionContext) {
   const { voyageId, sightings } = getActiveRecords(stores);
   const store = createStore<QuickLogState>(() => ({ undoableSightings: [], unsavedSightings: [] }));
@@ -68,6 +76,10 @@ export function createQuickLogStore({ services, stores }: ActionContext) {
         await saveSighting(sighting);
         removeSighting("unsavedSightings", sighting);
       }
+    },
+
+    discardUnsavedSightings(): void {
+      store.setState({ unsavedSightings: [] });
     },
 
     async undoLatestSighting(): Promise<void> {

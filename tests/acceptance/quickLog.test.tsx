@@ -7,6 +7,7 @@ import {
   emitFix,
   fillField,
   getControl,
+  openGuideDashboard,
   pressControls,
   renderApp,
   runAndFlush,
@@ -117,6 +118,30 @@ describe("a failed Quick Log save", () => {
     await pressControls("Retry");
 
     expect(getSightings(device)).toHaveLength(1);
+  });
+
+  it("can be retried after guide mode has locked", async () => {
+    await runAndFlush(device.stores.guide.lockGuideMode);
+    device.services.storageFaults.fault = null;
+    await openGuideDashboard(device);
+
+    await pressControls("Quick Log", "Retry");
+
+    expect(getSightings()).toMatchObject([{ speciesId: "humpback-whale", loggedBy: "guide" }]);
+  });
+
+  it("is shown on the dashboard after guide mode has locked", async () => {
+    await runAndFlush(device.stores.guide.lockGuideMode);
+
+    await openGuideDashboard(device);
+
+    expect(screen.getByText("1 sighting not saved")).toBeOnTheScreen();
+  });
+
+  it("is removed by Discard", async () => {
+    await pressControls("Back", "Discard", "Quick Log");
+
+    expect(screen.queryByText("1 sighting not saved")).not.toBeOnTheScreen();
   });
 
   it("asks before the screen is left", async () => {

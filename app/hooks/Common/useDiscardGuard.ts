@@ -13,14 +13,17 @@ export const DISCARD_CONFIRMATION: Confirmation = {
 };
 
 /** Asks before a screen with unsaved input is left. Call `allowLeaving` after a successful save. */
-export function useDiscardGuard(hasUnsavedInput: boolean) {
+export function useDiscardGuard(hasUnsavedInput: boolean, onDiscard?: () => void) {
   const navigation = useAppNavigation();
   const { confirmAction } = useOverlays();
   const isLeavingAllowedRef = useRef(false);
 
   usePreventRemove(hasUnsavedInput, async ({ data }) => {
-    if (isLeavingAllowedRef.current || (await confirmAction(DISCARD_CONFIRMATION)))
-      navigation.dispatch(data.action);
+    if (!isLeavingAllowedRef.current) {
+      if (!(await confirmAction(DISCARD_CONFIRMATION))) return;
+      onDiscard?.();
+    }
+    navigation.dispatch(data.action);
   });
 
   return {
