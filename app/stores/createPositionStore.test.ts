@@ -54,6 +54,17 @@ describe("the foreground watch", () => {
     expect(getPoints(device)).toHaveLength(2);
   });
 
+  it.each(["1970-01-01T00:00:00.000Z", "2046-08-25T15:00:00.000Z"])(
+    "stores a fix dated %s with the clock's time",
+    async (recordedAt) => {
+      const device = await startTrackingDevice();
+
+      await device.services.positionSource.emitFix(buildPositionFix({ recordedAt }));
+
+      expect(getPoints(device)).toMatchObject([{ recordedAt: device.services.clock.getInstant() }]);
+    },
+  );
+
   it("resumes after a restart", async () => {
     const device = await restartDevice(await startTrackingDevice());
 

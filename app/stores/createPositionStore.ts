@@ -1,4 +1,5 @@
 import { createStore } from "zustand/vanilla";
+import { correctFixTimestamp } from "../domain/Track/interpretFix";
 import { isAcceptableFix } from "../domain/Track/shouldStoreFix";
 import { createPositionSubscription } from "../services/Tracking/positionSubscription";
 import type { DeviceServices, Unsubscribe } from "../types/deviceServices";
@@ -18,7 +19,7 @@ interface PositionState {
 
 /** Keeps the position source in step with the tracking settings and the app's lifecycle. */
 export function createPositionStore(services: DeviceServices, settings: SettingsStore, voyages: VoyageStore) {
-  const { positionSource, appLifecycle } = services;
+  const { positionSource, appLifecycle, clock } = services;
   const store = createStore<PositionState>(() => ({
     locationStatus: "undetermined",
     latestFix: null,
@@ -41,8 +42,9 @@ export function createPositionStore(services: DeviceServices, settings: Settings
     return settings.getState().trackingEnabled && voyages.getState().activeVoyage !== null;
   }
 
-  async function receiveFix(fix: PositionFix): Promise<void> {
-    if (!isAcceptableFix(fix)) return;
+  async function receiveFix(reportedFix: PositionFix): Promise<void> {
+    if (!isAcceptableFix(reportedFix)) return;
+    const fix = correctFixTimestamp(reportedFix, clock.getInstant());
     store.setState({ latestFix: fix });
     if (!isTracking()) return;
     try {
