@@ -11,13 +11,22 @@ import { useOpenSightingForm } from "../hooks/Sightings/useOpenSightingForm";
 import { useSightings } from "../hooks/Sightings/useSightings";
 import type { ScreenProps } from "../types/navigation";
 import type { Sighting } from "../types/sighting";
-import { formatNumber } from "../utils/formatText";
+import { formatNumber, joinParts } from "../utils/formatText";
 
 const ORIGIN_OPTIONS = [
   { value: null, label: "All" },
   { value: "local", label: "Mine" },
   { value: "imported", label: "Imported" },
 ] as const;
+
+/** "Logged" and "species" count the user's own sightings, as on Home and in Journey. */
+function describeSightings(sightings: readonly Sighting[]): string {
+  const ownCount = sightings.filter(isOwnSighting).length;
+  const importedCount = sightings.length - ownCount;
+  const loggedText = `${formatNumber(ownCount)} logged`;
+  if (importedCount === 0) return joinParts(loggedText, `${getSpeciesIds(sightings).size} species`);
+  return joinParts(ownCount > 0 && loggedText, `${formatNumber(importedCount)} imported`);
+}
 
 export function MySightingsScreen({ navigation }: ScreenProps<"MySightings">) {
   const allSightings = useSightings();
@@ -33,7 +42,7 @@ export function MySightingsScreen({ navigation }: ScreenProps<"MySightings">) {
   return (
     <Screen
       title="My Sightings"
-      subtitle={`${formatNumber(sightings.length)} logged · ${getSpeciesIds(sightings).size} species`}
+      subtitle={describeSightings(sightings)}
       isScrolling={false}
       footer={<Button label="Log sighting" icon="add-circle" onPress={openSightingForm} />}
     >

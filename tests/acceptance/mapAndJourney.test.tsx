@@ -25,14 +25,22 @@ function getAnchorPixel(element) {
   return [Math.round(translateX), Math.round(translateY)];
 }
 
-describe("acceptance check 2: a sighting appears on Map", () => {
-  it("puts a pin with the photo at the current position", async () => {
+describe("acceptance check 2: a sighting appears in My Sightings and on Map", () => {
+  beforeEach(async () => {
     const device = await renderAppWithVoyage();
     await pressControls(...OPEN_GENTOO_FORM);
     await emitFix(device);
     await fillField("Count", "3");
     await pressControls("Camera", "Save", "Back", "Back");
+  });
 
+  it("lists the count and the photo", async () => {
+    await pressControls("My Sightings");
+
+    expect(getControl(/^Gentoo Penguin · ×\s3 /)).toContainElement(screen.getByTestId("photo"));
+  });
+
+  it("puts a pin with the photo at the current position", async () => {
     await openMap();
 
     const pin = getControl("Sighting: Gentoo Penguin");

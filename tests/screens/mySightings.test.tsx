@@ -37,6 +37,12 @@ describe("My Sightings", () => {
     expect(screen.getByText("× 2 · 12:00")).toBeOnTheScreen();
   });
 
+  it("counts imported sightings apart from the user's own", async () => {
+    await renderList({}, { origin: "imported" }, { origin: "imported" });
+
+    expect(screen.getByText("1 logged · 2 imported")).toBeOnTheScreen();
+  });
+
   it("hides imported sightings under Mine", async () => {
     await renderList({}, { speciesId: "killer-whale", origin: "imported" });
 
