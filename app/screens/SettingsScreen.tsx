@@ -10,6 +10,7 @@ import { TrackingRow } from "../components/Tracking/TrackingRow";
 import { useStores } from "../contexts/AppContext";
 import { useAsyncAction } from "../hooks/Common/useAsyncAction";
 import { useSetting } from "../hooks/Common/useSetting";
+import { useGuideAccess } from "../hooks/Guide/useGuideAccess";
 import { useActiveVoyage } from "../hooks/Voyage/useActiveVoyage";
 import type { ScreenProps } from "../types/navigation";
 import type { Units } from "../types/settings";
@@ -23,6 +24,7 @@ const UNIT_HINTS = { nautical: "Nautical miles and knots", metric: "Kilometres a
 export function SettingsScreen({ navigation }: ScreenProps<"Settings">) {
   const { settings } = useStores();
   const voyage = useActiveVoyage();
+  const { checkGuideAccess } = useGuideAccess();
   const units = useSetting("units");
   const changeUnits = useAsyncAction((nextUnits: Units) => settings.updateSettings({ units: nextUnits }));
 
@@ -35,7 +37,9 @@ export function SettingsScreen({ navigation }: ScreenProps<"Settings">) {
             icon="pencil"
             title="Edit this voyage"
             subtitle="Name, dates and ship time"
-            onPress={() => navigation.navigate("VoyageSetup", { voyageId: voyage.id })}
+            onPress={() =>
+              checkGuideAccess("edit a voyage") && navigation.navigate("VoyageSetup", { voyageId: voyage.id })
+            }
           />
         )}
         <ListRow

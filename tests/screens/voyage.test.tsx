@@ -1,7 +1,10 @@
 import { screen } from "@testing-library/react-native";
 import { BackHandler } from "react-native";
+
+import { HOUR_MS } from "../../app/constants/units";
 import { getVoyagePath } from "../../app/services/Storage/storagePaths";
 import { buildVoyageContent } from "../helpers/factories";
+import { startLockedDevice, startUnlockedDevice } from "../helpers/guideDevice";
 import { openMap } from "../helpers/mapScreen";
 import {
   emitFix,
@@ -60,6 +63,15 @@ describe("Voyage Setup", () => {
     expect(services.positionSource.isBackgroundActive).toBe(true);
   });
 
+  it("does not offer tracking before the start date", async () => {
+    await renderNamedVoyageForm("Weddell Sea");
+    await pickDateTime("Start date", "2027-02-01");
+
+    await pressControls("Save voyage");
+
+    expect(screen.queryByText(/^Follow the ship/)).toBeNull();
+  });
+
   it("opens a past voyage", async () => {
     const device = await startDeviceWithVoyage({ name: "Ross Sea" });
     await device.stores.voyages.createVoyage(buildVoyageContent());
@@ -76,6 +88,40 @@ describe("Voyage Setup", () => {
     await pressControls("Settings", "Voyages", "Delete Ross Sea", "Delete voyage");
 
     expect(device.stores.voyages.getState().voyages).toEqual([]);
+  });
+});
+
+describe("while guide mode is locked", () => {
+  it.each([[["Edit this voyage"]], [["Voyages", "Edit Antarctic Peninsula"]]])(
+    "refuses to edit the voyage through %j",
+    async (controlNames) => {
+      await renderApp(await startLockedDevice());
+
+      await pressControls("Settings", ...controlNames);
+
+      expect(screen.getByText("Unlock Guide on Home to edit a voyage.")).toBeOnTheScreen();
+    },
+  );
+
+  it("saves no voyage form that was opened before", async () => {
+    const device = await renderApp(await startUnlockedDevice());
+    await pressControls("Settings", "Edit this voyage");
+    await fillField("Voyage name", "Renamed");
+    await runAndFlush(device.stores.guide.lockGuideMode);
+
+    await pressControls("Save voyage");
+
+    expect(device.voyage.name).toBe("Antarctic Peninsula");
+  });
+
+  it("does not adopt the phone's offset as ship time", async () => {
+    const device = await startLockedDevice();
+    device.services.clock.setUtcOffsetMinutes(-120);
+    await renderApp(device);
+
+    await pressControls("13:00, as on my phone");
+
+    expect(device.voyage.utcOffsets).toMatchObject([{ offsetMinutes: -180 }]);
   });
 });
 
@@ -127,6 +173,24 @@ describe("Home", () => {
     await pressControls("Stop tracking");
 
     expect(device.services.positionSource.watchers.size).toBe(0);
+  });
+
+  it("offers to stop tracking before the start date", async () => {
+    const device = await startDeviceWithVoyage({ startDate: "2027-01-12" });
+    await device.stores.position.setTracking(true);
+
+    await renderApp(device);
+
+    expect(screen.getByText("Your voyage hasn't started")).toBeOnTheScreen();
+  });
+
+  it("shows no speed for a stale fix", async () => {
+    const device = await renderTrackingHome();
+    device.services.clock.advanceTime(HOUR_MS);
+
+    await restartApp(device);
+
+    expect(screen.queryByText(/10.0 kn/)).toBeNull();
   });
 
   it("adopts the phone's new offset as ship time", async () => {

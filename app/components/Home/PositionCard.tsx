@@ -4,6 +4,7 @@ import { RADII } from "../../constants/layout";
 import { useTheme } from "../../contexts/ThemeContext";
 import { formatCoordinates, formatMotion, formatNearestSite } from "../../domain/Geo/formatGeo";
 import { formatRecentTime } from "../../domain/Time/formatTime";
+import { isStaleFix } from "../../domain/Track/interpretFix";
 import { useAppNavigation } from "../../hooks/Common/useAppNavigation";
 import { useSetting } from "../../hooks/Common/useSetting";
 import { useLandingSites } from "../../hooks/Sites/useLandingSites";
@@ -33,7 +34,8 @@ export function PositionCard() {
   const noFixText = isTracking
     ? "GPS works best on deck or by a window."
     : "Start tracking to follow the ship.";
-  const lines = fix ? [formatMotion(fix, units), formatNearestSite(sites, fix, units)] : [noFixText];
+  const motionText = fix && !isStaleFix(fix, now) ? formatMotion(fix, units) : "";
+  const lines = fix ? [motionText, formatNearestSite(sites, fix, units)] : [noFixText];
 
   return (
     <Card onPress={() => navigation.navigate("Map")} style={styles.card}>

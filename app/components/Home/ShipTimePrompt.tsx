@@ -1,8 +1,10 @@
 import { useServices, useStores } from "../../contexts/AppContext";
 import { hasVoyageEnded } from "../../domain/Time/calendar";
-import { changeShipTime, getOffsetMinutes, toShipTime } from "../../domain/Time/shipTime";
+import { getOffsetMinutes, toShipTime } from "../../domain/Time/shipTime";
+import { reviseShipTime } from "../../domain/Voyage/reviseShipTime";
 import { useAsyncAction } from "../../hooks/Common/useAsyncAction";
 import { useSetting } from "../../hooks/Common/useSetting";
+import { useGuideAccess } from "../../hooks/Guide/useGuideAccess";
 import { useShipTime } from "../../hooks/Voyage/useShipTime";
 import type { Voyage } from "../../types/voyage";
 import { Banner } from "../Common/Banner";
@@ -17,11 +19,12 @@ export function ShipTimePrompt({ voyage }: ShipTimePromptProps) {
   const { clock } = useServices();
   const { voyages, settings } = useStores();
   const { utcOffsets, now, today } = useShipTime();
+  const { checkGuideAccess } = useGuideAccess();
   const dismissedOffsetMinutes = useSetting("dismissedOffsetMinutes");
   const offsetMinutes = clock.getUtcOffsetMinutes();
   const phoneOffset = { effectiveAt: now, offsetMinutes };
   const adoptPhoneTime = useAsyncAction(() =>
-    voyages.updateVoyage(voyage.id, { utcOffsets: changeShipTime(utcOffsets, phoneOffset) }),
+    voyages.updateVoyage(voyage.id, { utcOffsets: reviseShipTime(voyage, phoneOffset) }),
   );
   const keepShipTime = useAsyncAction(() =>
     settings.updateSettings({ dismissedOffsetMinutes: offsetMinutes }),
@@ -39,7 +42,7 @@ export function ShipTimePrompt({ voyage }: ShipTimePromptProps) {
       <Button
         label={`${toShipTime([phoneOffset], now)}, as on my phone`}
         variant="neutral"
-        onPress={adoptPhoneTime.runAction}
+        onPress={() => checkGuideAccess("change ship time") && adoptPhoneTime.runAction()}
       />
       <Button
         label={`${toShipTime(utcOffsets, now)}, keep ship time`}

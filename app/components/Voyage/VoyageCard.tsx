@@ -86,7 +86,9 @@ export function VoyageCard({ voyage }: VoyageCardProps) {
             accessibleLabel={`Edit ${voyage.name}`}
             icon="pencil"
             tone="neutral"
-            onPress={() => navigation.push("VoyageSetup", { voyageId: voyage.id })}
+            onPress={() =>
+              checkGuideAccess("edit a voyage") && navigation.push("VoyageSetup", { voyageId: voyage.id })
+            }
           />
           <ChipButton
             label="Delete"

@@ -2,7 +2,8 @@ import { z } from "zod";
 import { calendarDateSchema, utcOffsetSchema, type Instant, type UtcOffset } from "../../types/time";
 import { MAX_NAME_LENGTH, type Voyage } from "../../types/voyage";
 import { buildRequiredTextSchema, buildTextSchema } from "../../utils/textSchemas";
-import { changeShipTime, getOffsetMinutes, toShipDate } from "../Time/shipTime";
+import { getOffsetMinutes, toShipDate } from "../Time/shipTime";
+import { reviseShipTime } from "./reviseShipTime";
 
 export const voyageFormSchema = z
   .object({
@@ -38,6 +39,6 @@ export function toVoyageFields(values: VoyageFormValues, voyage: Voyage | undefi
     shipName: values.shipName || undefined,
     startDate: values.startDate,
     endDate: values.endDate || undefined,
-    utcOffsets: voyage ? changeShipTime(voyage.utcOffsets, offset) : [offset],
+    utcOffsets: voyage ? reviseShipTime(voyage, offset) : [offset],
   };
 }

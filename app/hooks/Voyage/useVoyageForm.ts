@@ -1,7 +1,7 @@
 import { zodResolver } from "@hookform/resolvers/zod";
 import { useForm } from "react-hook-form";
 import { useServices, useStores } from "../../contexts/AppContext";
-import { hasVoyageEnded } from "../../domain/Time/calendar";
+import { isVoyageDate } from "../../domain/Time/calendar";
 import { getPhoneOffset, toShipDate } from "../../domain/Time/shipTime";
 import {
   toVoyageFields,
@@ -12,12 +12,14 @@ import {
 import type { Voyage } from "../../types/voyage";
 import { useDiscardGuard } from "../Common/useDiscardGuard";
 import { useSaveAction } from "../Common/useSaveAction";
+import { useGuideAccess } from "../Guide/useGuideAccess";
 import { useTrackingOffer } from "../Tracking/useTrackingOffer";
 
 /** Edits `voyage`, or creates a voyage if it is undefined. */
 export function useVoyageForm(voyage: Voyage | undefined, onSaved: () => void) {
   const { clock } = useServices();
   const { voyages } = useStores();
+  const { checkGuideAccess } = useGuideAccess();
   const offerTracking = useTrackingOffer();
   const { control, handleSubmit, formState } = useForm({
     resolver: zodResolver(voyageFormSchema),
@@ -26,6 +28,7 @@ export function useVoyageForm(voyage: Voyage | undefined, onSaved: () => void) {
   const { allowLeaving } = useDiscardGuard(formState.isDirty);
 
   async function saveVoyage(values: VoyageFormValues) {
+    if (voyage && !checkGuideAccess("edit a voyage")) return;
     const now = clock.getInstant();
     const fields = toVoyageFields(values, voyage, now);
     if (voyage) {
@@ -35,7 +38,7 @@ export function useVoyageForm(voyage: Voyage | undefined, onSaved: () => void) {
     }
     allowLeaving();
     onSaved();
-    if (!voyage && !hasVoyageEnded(fields, toShipDate(fields.utcOffsets, now))) await offerTracking();
+    if (!voyage && isVoyageDate(fields, toShipDate(fields.utcOffsets, now))) await offerTracking();
   }
 
   return { control, saveAction: useSaveAction(handleSubmit(saveVoyage)) };
