@@ -1,3 +1,4 @@
+import { Banner } from "../components/Common/Banner";
 import { Card } from "../components/Common/Card";
 import { Screen } from "../components/Common/Screen";
 import { SectionTitle } from "../components/Common/SectionTitle";
@@ -6,11 +7,15 @@ import { OpenExportSection } from "../components/OpenData/OpenExportSection";
 import { ExportSection } from "../components/Sync/ExportSection";
 import { NO_VOYAGE_TEXT } from "../components/Sync/syncLabels";
 import { NoVoyageCard } from "../components/Voyage/NoVoyageCard";
-import { useOwnSightings } from "../hooks/Sightings/useSightings";
+import { isTeamOnlySighting } from "../domain/Sync/selectExportRecords";
+import { useGuideAccess } from "../hooks/Guide/useGuideAccess";
+import { useOwnSightings, useSightings } from "../hooks/Sightings/useSightings";
 import { useActiveVoyage } from "../hooks/Voyage/useActiveVoyage";
 
 export function JourneyExportScreen() {
   const voyage = useActiveVoyage();
+  const { canChangeGuideRecords } = useGuideAccess();
+  const isWithholding = useSightings().some(isTeamOnlySighting) && !canChangeGuideRecords;
   const ownSightings = useOwnSightings();
 
   if (!voyage) {
@@ -26,8 +31,16 @@ export function JourneyExportScreen() {
       <SectionTitle icon="book" title="Journey book" />
       <BookCard voyage={voyage} />
       <SectionTitle icon="archive" title="Journey file" />
+      {isWithholding && (
+        <Banner
+          icon="lock-closed"
+          title="Other travellers' sightings are left out"
+          message="To include them, unlock Guide on Home."
+        />
+      )}
       <Card>
-        <ExportSection key={voyage.id} kind="journey" />
+        {" "}
+        <ExportSection key={`${voyage.id}:${isWithholding}`} kind="journey" />
       </Card>
       <OpenExportSection
         voyage={voyage}

@@ -6,7 +6,7 @@ import {
   type PinAttempts,
 } from "../domain/Guide/pinRules";
 import { createPinVerifier, type PinCheckResult } from "../services/Guide/createPinVerifier";
-import type { DeviceServices } from "../types/deviceServices";
+import type { DeviceServices, Unsubscribe } from "../types/deviceServices";
 import type { Instant } from "../types/time";
 import { ignoreError } from "../utils/ignoreError";
 import type { SettingsStore } from "./createSettingsStore";
@@ -58,6 +58,12 @@ export function createGuideStore(services: DeviceServices, settings: SettingsSto
     lockGuideMode,
     loadPinState,
     clearPin,
+
+    subscribeToLock(onLock: () => void): Unsubscribe {
+      return store.subscribe((state, previousState) => {
+        if (previousState.isUnlocked && !state.isUnlocked) onLock();
+      });
+    },
 
     /** Sets the first PIN and unlocks guide mode. */
     async setPin(pin: string): Promise<void> {

@@ -127,7 +127,7 @@ describe("a failed Quick Log save", () => {
 
     await pressControls("Quick Log", "Retry");
 
-    expect(getSightings()).toMatchObject([{ speciesId: "humpback-whale", loggedBy: "guide" }]);
+    expect(getSightings(device)).toMatchObject([{ speciesId: "humpback-whale", loggedBy: "guide" }]);
   });
 
   it("is shown on the dashboard after guide mode has locked", async () => {

@@ -100,6 +100,28 @@ describe("Sync", () => {
     expect(device.records.diary.getState().records).toEqual([]);
   });
 
+  it("closes an import preview when guide mode locks", async () => {
+    const device = await openPreview(await startPopulatedDevice(), readFixtureFile("sync.zip"));
+
+    await runAndFlush(device.stores.guide.lockGuideMode);
+
+    expect(screen.queryByText("File for the team")).not.toBeOnTheScreen();
+  });
+
+  it("shares no team file if guide mode locks while it is written", async () => {
+    const { services, stores } = await renderApp(await startPopulatedDevice());
+    await pressControls("Sync", "Export for the team");
+    const { appendBytes } = services.fileStorage;
+    jest.spyOn(services.fileStorage, "appendBytes").mockImplementation((path, bytes) => {
+      stores.guide.lockGuideMode();
+      return appendBytes(path, bytes);
+    });
+
+    await runTask("Share file");
+
+    expect(services.fileSharer.sharedFiles).toEqual([]);
+  });
+
   it("withdraws the team export when guide mode locks", async () => {
     const device = await renderApp(await startPopulatedDevice());
     await pressControls("Sync", "Export for the team");

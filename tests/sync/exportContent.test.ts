@@ -1,5 +1,6 @@
 import { readPinRecord } from "../../app/services/Guide/pinStorage";
 import { buildTrackPoint } from "../helpers/factories";
+import { startUnlockedDevice } from "../helpers/guideDevice";
 import { DIARY_TEXT, startPopulatedDevice } from "../helpers/populatedDevice";
 import { getSightings, logSighting } from "../helpers/sightingRecords";
 import { snapshotPhotos } from "../helpers/snapshots";
@@ -82,6 +83,32 @@ it.each(["guide", "team"])(
     expect(track.map(({ recordedAt }) => recordedAt)).toEqual(insideInstants);
   },
 );
+
+it("leaves other travellers' sightings out of a journey file while guide mode is locked", async () => {
+  const [traveller, guide] = [await startDeviceWithVoyage(), await startUnlockedDevice()];
+  const ownSighting = await logSighting(guide);
+  await logSighting(traveller);
+  await sendFile(traveller, guide, "traveller");
+
+  guide.stores.guide.lockGuideMode();
+
+  expect((await exportRecords(guide, "journey")).sightings).toEqual([ownSighting]);
+});
+
+it.each([
+  [[-64.8, 51.5], [-64.8]],
+  [
+    [51.4, 51.5],
+    [51.4, 51.5],
+  ],
+])("of a track at the latitudes %j, shares %j if the voyage has no end date", async (latitudes, expected) => {
+  const device = await startDeviceWithVoyage({ endDate: undefined });
+  await device.records.track.mergePoints(latitudes.map((lat) => buildTrackPoint({ lat })));
+
+  const { track } = await exportRecords(device, "guide");
+
+  expect(track.map(({ lat }) => lat).sort()).toEqual(expected);
+});
 
 it("exports a deleted sighting without its content", async () => {
   const device = await startDeviceWithVoyage();

@@ -55,11 +55,7 @@ export function OverlayProvider({ children }: OverlayProviderProps) {
   useEffect(() => () => pending?.resolve(false), [pending]);
 
   // Otherwise a dialog could confirm a guide's action after guide mode has locked.
-  useEffect(() => {
-    return guide.subscribe((state, previousState) => {
-      if (previousState.isUnlocked && !state.isUnlocked) setPending(null);
-    });
-  }, [guide]);
+  useEffect(() => guide.subscribeToLock(() => setPending(null)), [guide]);
 
   useEffect(() => {
     if (!toast) return;

@@ -1,9 +1,9 @@
 import { BottomSheetScrollView } from "@gorhom/bottom-sheet";
-import { useMemo, useState, type ReactNode } from "react";
+import { useEffect, useMemo, useState, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
 import { SPACING } from "../../constants/layout";
 import { SAVE_ERROR_MESSAGE } from "../../constants/messages";
-import { useServices } from "../../contexts/AppContext";
+import { useServices, useStores } from "../../contexts/AppContext";
 import { formatDateRange, formatShipDate } from "../../domain/Time/formatTime";
 import { toShipTime } from "../../domain/Time/shipTime";
 import { useCancellableTask } from "../../hooks/Common/useCancellableTask";
@@ -49,6 +49,7 @@ export function ImportPreviewModal({
 }: ImportPreviewModalProps) {
   const { source, defaultOptions, previewImport, applyImport } = pendingImport;
   const { hapticFeedback } = useServices();
+  const { guide } = useStores();
   const [options, setOptions] = useState(defaultOptions);
   const { rows, voyageChanges, hasChanges, needsGuideMode } = useMemo(
     () => previewImport(options),
@@ -63,6 +64,9 @@ export function ImportPreviewModal({
     },
     { failureToast: null },
   );
+
+  // The counts were computed for guide mode, and an import would now skip the guide records.
+  useEffect(() => guide.subscribeToLock(onClose), [guide, onClose]);
 
   return (
     <SheetModal isFullHeight title={title ?? KIND_LABELS[source.payload.kind].name} onClose={onClose}>

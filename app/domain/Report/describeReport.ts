@@ -68,7 +68,7 @@ export function describeRoute({ route, totals }: ReportModel, units: Units): str
     estimatedDayCount > 0 &&
       `Dashed lines cross gaps in the recording, so the distance is partly estimated on ${formatCount(estimatedDayCount, "day")}.`,
     totals.excludedDistanceM > 0 &&
-      `${formatDistance(totals.excludedDistanceM, units)} recorded outside the voyage's dates is not included.`,
+      `${formatDistance(totals.excludedDistanceM, units)} recorded outside the voyage is not included.`,
   ];
   return sentences.filter(Boolean).join(" ");
 }

@@ -5,6 +5,7 @@ import { sumValues } from "../../utils/collections";
 import { calculateDistanceM, normalizeLongitude } from "../Geo/distance";
 import { getSimplifiedVertices, getTrackLines } from "../Map/trackGeometry";
 import { isVoyageDate } from "../Time/calendar";
+import { omitTripHome } from "../Voyage/voyageDates";
 
 /** About 110 m, which is less than a pixel on the report's closest map. */
 const TOLERANCE_DEG = 0.001;
@@ -15,7 +16,8 @@ function roundDegrees(degrees: number): number {
 
 /** The report leaves the ship, so it omits the days outside the voyage, which can show a home address. */
 export function limitTrackToVoyage(track: Track, voyage: VoyageDates): Track {
-  const days = track.days.filter(({ date }) => isVoyageDate(voyage, date));
+  const datedDays = track.days.filter(({ date }) => isVoyageDate(voyage, date));
+  const days = omitTripHome(voyage, datedDays, ({ southernmostLat }) => southernmostLat);
   return { days, distanceM: sumValues(days, ({ distanceM }) => distanceM) };
 }
 

@@ -11,6 +11,11 @@ export function getOwnerRole(entry: Entry<Sighting>): Role {
   return isTombstone(entry) ? entry.role : entry.loggedBy;
 }
 
+/** Another traveller's sighting, which a guide passes on only to the team. */
+export function isTeamOnlySighting(entry: Entry<Sighting>): boolean {
+  return !isTombstone(entry) && !isOwnSighting(entry) && entry.loggedBy === "traveller";
+}
+
 function omitLocalTombstones<SyncedRecord extends SyncFields>(entries: Entry<SyncedRecord>[]) {
   return entries.filter((entry) => !(isTombstone(entry) && entry.localOnly));
 }

@@ -1,4 +1,5 @@
 import { SAVE_ERROR_MESSAGE } from "../../constants/messages";
+import { useStores } from "../../contexts/AppContext";
 import { useOverlays, type ToastContent } from "../../contexts/OverlayContext";
 import { advanceTask, TaskCancelledError, type TaskControl } from "../../services/Files/taskControl";
 import { useAsyncAction } from "./useAsyncAction";
@@ -10,13 +11,14 @@ const EXPORT_FAILURE_TOAST = {
 
 /**
  * `useAsyncAction` for long work: a sheet headed `title` shows the progress of `work` and offers Cancel.
- * Cancellation is not a failure.
+ * Locking guide mode also cancels it, so that no guide's file is shared afterwards. Cancellation is not a failure.
  */
 export function useCancellableTask<Arguments extends unknown[]>(
   title: string,
   work: (task: TaskControl, ...workArguments: Arguments) => Promise<unknown>,
   { failureToast = EXPORT_FAILURE_TOAST }: { failureToast?: ToastContent | null } = {},
 ) {
+  const { guide } = useStores();
   const { showTaskProgress } = useOverlays();
 
   async function runTask(...workArguments: Arguments): Promise<void> {
@@ -33,6 +35,7 @@ export function useCancellableTask<Arguments extends unknown[]>(
       shownPercentage = percentage;
     }
 
+    const unsubscribe = guide.subscribeToLock(cancelTask);
     const task = { isCancelled: () => isCancelled, reportProgress };
     try {
       await advanceTask(task, 0);
@@ -40,6 +43,7 @@ export function useCancellableTask<Arguments extends unknown[]>(
     } catch (error) {
       if (!(error instanceof TaskCancelledError)) throw error;
     } finally {
+      unsubscribe();
       showTaskProgress(null);
     }
   }

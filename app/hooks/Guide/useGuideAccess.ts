@@ -21,5 +21,5 @@ export function useGuideAccess() {
     return canChangeGuideRecords;
   }
 
-  return { role, checkGuideAccess };
+  return { role, canChangeGuideRecords, checkGuideAccess };
 }
