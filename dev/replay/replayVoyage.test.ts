@@ -42,6 +42,24 @@ it("applies a negative --utc-offset", async () => {
   expect(figures.days).toEqual([{ date: "2027-01-09", distanceNm: 6 }]);
 });
 
+it.each(["1970-01-01T00:00:00Z", "2046-08-25T15:00:00Z"])(
+  "adds no days for a fix dated %s",
+  async (recordedAt) => {
+    const { figures } = await replayLines("--track", [...TRACK_LINES, `${recordedAt},-64.05,-63`]);
+
+    expect(figures.days).toHaveLength(2);
+  },
+);
+
+it("counts a track once, in the ship time of --utc-offset, when its own sync.zip is imported", async () => {
+  await replayLines("--track", TRACK_LINES, ["--output-directory", directory]);
+  const importArguments = ["--utc-offset", "-180", "--import", path.join(directory, "sync.zip")];
+
+  const { figures } = await replayLines("--track", TRACK_LINES, importArguments);
+
+  expect(figures.days[0]).toEqual({ date: "2027-01-09", distanceNm: 6 });
+});
+
 it("matches by scientific name, then common name, and logs the rest as unknown", async () => {
   const { figures } = await replayLines("--sightings", [
     SIGHTINGS_HEADER,

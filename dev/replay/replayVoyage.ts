@@ -1,11 +1,13 @@
 import { mkdtempSync, rmSync } from "node:fs";
 import { tmpdir } from "node:os";
 import path from "node:path";
-import { METERS_PER_NAUTICAL_MILE } from "../../app/constants/units";
+import { DAY_MS, METERS_PER_NAUTICAL_MILE } from "../../app/constants/units";
 import { buildJourney } from "../../app/domain/Journey/buildJourney";
+import { getElapsedMs } from "../../app/domain/Time/instant";
 import { toShipDate } from "../../app/domain/Time/shipTime";
 import { getActiveRecords, getActiveVoyage } from "../../app/stores/selectors";
 import type { PositionFix } from "../../app/types/position";
+import type { Instant } from "../../app/types/time";
 import { compareStrings } from "../../app/utils/collections";
 import { readCsvRows } from "../../scripts/csv/readCsvRows";
 import { importFile } from "./importFile";
@@ -15,6 +17,18 @@ import { sightingRowSchema, trackRowSchema, type SightingRow } from "./rowSchema
 import { toSightingContent } from "./toSightingContent";
 import { writeOutputFiles } from "./writeOutputFiles";
 
+const MAX_MEDIAN_DIFFERENCE_MS = 10 * 365 * DAY_MS;
+
+/** Sorts `instants` and omits those far from their median, so that one row dated 1970 does not extend the voyage. */
+function selectVoyageInstants(instants: readonly Instant[]): Instant[] {
+  const sortedInstants = [...instants].sort();
+  const median = sortedInstants[Math.floor(sortedInstants.length / 2)];
+  if (median === undefined) return [];
+  return sortedInstants.filter(
+    (instant) => Math.abs(getElapsedMs(median, instant)) <= MAX_MEDIAN_DIFFERENCE_MS,
+  );
+}
+
 async function recordVoyage(
   directory: string,
   fixes: PositionFix[],
@@ -23,10 +37,10 @@ async function recordVoyage(
 ) {
   const { services, stores } = await startDevice(directory);
   const { clock, positionSource, cryptoProvider } = services;
-  const instants = [
+  const instants = selectVoyageInstants([
     ...fixes.map((fix) => fix.recordedAt),
     ...sightingRows.map((row) => row.observedAt),
-  ].sort();
+  ]);
   const startedAt = instants[0] ?? clock.getInstant();
   const utcOffsets = [{ effectiveAt: startedAt, offsetMinutes }];
   const voyage = await stores.voyages.createVoyage({
