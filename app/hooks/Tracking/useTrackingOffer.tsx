@@ -1,15 +1,22 @@
 import { ListCard } from "../../components/Common/ListCard";
 import { BackgroundTrackingRow } from "../../components/Tracking/BackgroundTrackingRow";
-import { useStores } from "../../contexts/AppContext";
+import { useServices, useStores } from "../../contexts/AppContext";
 import { useOverlays } from "../../contexts/OverlayContext";
+import { isVoyageDate } from "../../domain/Time/calendar";
+import { toShipDate } from "../../domain/Time/shipTime";
+import { getActiveVoyage } from "../../stores/selectors";
 import { useAsyncAction } from "../Common/useAsyncAction";
 
-/** Returns a function that asks whether to start tracking, and offers tracking with the screen off. */
+/** Returns a function that asks whether to start tracking. Outside the active voyage's dates it does nothing. */
 export function useTrackingOffer(): () => Promise<void> {
-  const { position } = useStores();
+  const { clock } = useServices();
+  const stores = useStores();
   const { confirmAction } = useOverlays();
 
   return useAsyncAction(async () => {
+    const voyage = getActiveVoyage(stores);
+    if (!isVoyageDate(voyage, toShipDate(voyage.utcOffsets, clock.getInstant()))) return;
+
     const isConfirmed = await confirmAction({
       title: "Follow the ship?",
       message:
@@ -22,6 +29,6 @@ export function useTrackingOffer(): () => Promise<void> {
       confirmLabel: "Start tracking",
       cancelLabel: "Not now",
     });
-    if (isConfirmed) await position.setTracking(true);
+    if (isConfirmed) await stores.position.setTracking(true);
   }).runAction;
 }

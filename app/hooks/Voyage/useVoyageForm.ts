@@ -1,8 +1,7 @@
 import { zodResolver } from "@hookform/resolvers/zod";
 import { useForm } from "react-hook-form";
 import { useServices, useStores } from "../../contexts/AppContext";
-import { isVoyageDate } from "../../domain/Time/calendar";
-import { getPhoneOffset, toShipDate } from "../../domain/Time/shipTime";
+import { getPhoneOffset } from "../../domain/Time/shipTime";
 import {
   toVoyageFields,
   toVoyageFormValues,
@@ -29,8 +28,7 @@ export function useVoyageForm(voyage: Voyage | undefined, onSaved: () => void) {
 
   async function saveVoyage(values: VoyageFormValues) {
     if (voyage && !checkGuideAccess("edit a voyage")) return;
-    const now = clock.getInstant();
-    const fields = toVoyageFields(values, voyage, now);
+    const fields = toVoyageFields(values, voyage, clock.getInstant());
     if (voyage) {
       await voyages.updateVoyage(voyage.id, fields);
     } else {
@@ -38,7 +36,7 @@ export function useVoyageForm(voyage: Voyage | undefined, onSaved: () => void) {
     }
     allowLeaving();
     onSaved();
-    if (!voyage && isVoyageDate(fields, toShipDate(fields.utcOffsets, now))) await offerTracking();
+    if (!voyage) await offerTracking();
   }
 
   return { control, saveAction: useSaveAction(handleSubmit(saveVoyage)) };

@@ -17,6 +17,14 @@ export const scenarios: Scenario[] = [
     },
   },
   {
+    name: "home-voyage-not-started",
+    initialData: "sampleVoyage",
+    async runSteps(app) {
+      await app.advanceClock(-8 * DAY_MS);
+      await app.findText("Your voyage hasn't started").waitFor();
+    },
+  },
+  {
     name: "home-voyage-ended",
     initialData: "sampleVoyage",
     async runSteps(app) {
