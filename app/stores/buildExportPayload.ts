@@ -1,3 +1,4 @@
+import { isGuideModeLocked } from "../domain/Sync/mergeContext";
 import { isTeamOnlySighting, selectExportRecords } from "../domain/Sync/selectExportRecords";
 import { SYNC_FORMAT_VERSION, type SyncKind, type SyncPayload } from "../types/sync";
 import type { Instant } from "../types/time";
@@ -8,10 +9,10 @@ import { getActiveRecords, getActiveVoyage } from "./selectors";
 export function buildExportPayload(stores: Stores, kind: SyncKind, exportedAt: Instant): SyncPayload {
   const voyage = getActiveVoyage(stores);
   const activeRecords = getActiveRecords(stores);
-  const { hasPin, isUnlocked } = stores.guide.getState();
+  const isLocked = isGuideModeLocked(stores.guide.getState());
   const sightings = activeRecords.sightings.getEntries();
   const storedRecords = {
-    sightings: hasPin && !isUnlocked ? sightings.filter((entry) => !isTeamOnlySighting(entry)) : sightings,
+    sightings: isLocked ? sightings.filter((entry) => !isTeamOnlySighting(entry)) : sightings,
     track: [...activeRecords.track.getState().points],
     schedule: activeRecords.schedule.getEntries(),
     siteEdits: stores.siteEdits.getEntries(),

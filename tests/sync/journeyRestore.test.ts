@@ -1,6 +1,6 @@
 import { HOUR_MS } from "../../app/constants/units";
 import { DIARY_TEXT, startPopulatedDevice, writeDiaryNote } from "../helpers/populatedDevice";
-import { getSightings } from "../helpers/sightingRecords";
+import { getSightings, logSighting } from "../helpers/sightingRecords";
 import { snapshotPhotos, snapshotRecords } from "../helpers/snapshots";
 import { exportFile, importFile, openFile, sendFile } from "../helpers/syncFiles";
 import { restartDevice, startDevice, startDeviceWithVoyage } from "../helpers/testDevice";
@@ -88,4 +88,15 @@ it("does not repeat a diary text in a second restore", async () => {
   await importFile(device, bytes, { isOwnJourney: true });
 
   expect(snapshotRecords(device).diary).toEqual(initialDiary);
+});
+
+it("does not change a sighting from the edited copy in someone else's journey", async () => {
+  const [guide, traveller] = [await startDeviceWithVoyage(), await startDeviceWithVoyage()];
+  const sighting = await logSighting(guide, { loggedBy: "guide", count: 3 });
+  await sendFile(guide, traveller, "guide");
+  await traveller.records.sightings.updateRecord(sighting.id, { count: 30 });
+
+  await sendFile(traveller, guide, "journey", { isOwnJourney: false });
+
+  expect(getSightings(guide)).toEqual([sighting]);
 });

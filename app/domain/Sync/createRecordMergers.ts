@@ -45,6 +45,15 @@ export function createRecordMergers(payload: SyncPayload, context: MergeContext)
     return { ...entry, origin: isOwn ? "local" : "imported" };
   }
 
+  /** Someone else's journey also holds their copies of imported sightings, which they can have edited. */
+  const copiedSightingIds = new Set(
+    isSightingsOnly(payload, context)
+      ? records.sightings
+          .filter((entry: Entry<Sighting>) => !isTombstone(entry) && !isOwnSighting(entry))
+          .map(({ id }) => id)
+      : [],
+  );
+
   function createMerger<SyncedRecord extends SyncFields>(
     entries: readonly Entry<SyncedRecord>[],
     rules: Partial<MergeRules<SyncedRecord>> = {},
@@ -68,7 +77,8 @@ export function createRecordMergers(payload: SyncPayload, context: MergeContext)
 
   return {
     sightings: createMerger<Sighting>(records.sightings.map(assignOrigin), {
-      resolveConflict: resolveSightingConflict,
+      resolveConflict: (stored, incoming) =>
+        copiedSightingIds.has(incoming.id) ? stored : resolveSightingConflict(stored, incoming),
       isProtected: (entry) => isVoyageProtected && getOwnerRole(entry) === "guide",
     }),
     track: mergeTrack,

@@ -19,6 +19,9 @@ export function isSightingsOnly({ kind }: SyncPayload, { isOwnJourney }: ImportO
   return kind === "traveller" || (kind === "journey" && !isOwnJourney);
 }
 
-export function isGuideModeLocked({ hasPin, isUnlocked }: MergeContext): boolean {
+export function isGuideModeLocked({
+  hasPin,
+  isUnlocked,
+}: Pick<MergeContext, "hasPin" | "isUnlocked">): boolean {
   return hasPin && !isUnlocked;
 }
