@@ -3,6 +3,8 @@ import { Button } from "../components/Common/Button";
 import { Card } from "../components/Common/Card";
 import { DetailScreen } from "../components/Common/DetailScreen";
 import { DisclosureCard } from "../components/Common/DisclosureCard";
+import { Icon } from "../components/Common/Icon";
+import { Row } from "../components/Common/Row";
 import { StatisticStrip } from "../components/Common/StatisticStrip";
 import { TextList } from "../components/Common/TextList";
 import { GalleryHero } from "../components/Gallery/GalleryHero";
@@ -24,9 +26,17 @@ export function SpeciesDetailScreen({ route }: ScreenProps<"SpeciesDetail">) {
     <DetailScreen
       title={species.commonName}
       subtitle={
-        <AppText color="textSecondary" isItalic>
-          {species.scientificName}
-        </AppText>
+        <Row isWrapping gap={8}>
+          <AppText color="textSecondary" isItalic>
+            {species.scientificName}
+          </AppText>
+          {sightingCount > 0 && (
+            <Row gap={3}>
+              <Icon name="checkmark-circle" size={18} color="secondary" />
+              <AppText variant="chip">Seen</AppText>
+            </Row>
+          )}
+        </Row>
       }
       hero={<GalleryHero speciesId={species.id} />}
       footer={<Button label="Log sighting" icon="add-circle" onPress={() => openSightingForm(species.id)} />}

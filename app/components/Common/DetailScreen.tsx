@@ -24,6 +24,7 @@ interface DetailScreenProps {
 }
 
 const BAR_HEIGHT = 64;
+const MAX_LARGE_TITLE_LENGTH = 48;
 
 /** A hero with an overlapping sheet. The header floats over the hero and turns solid once that scrolls away. */
 export function DetailScreen({ title, subtitle, hero, footer, children }: DetailScreenProps) {
@@ -61,7 +62,7 @@ export function DetailScreen({ title, subtitle, hero, footer, children }: Detail
         <View style={[styles.sheet, !footer && bottomPadding]}>
           <EntryAnimation style={styles.content}>
             <View style={styles.heading}>
-              <AppText role="heading" variant="title">
+              <AppText role="heading" variant={title.length > MAX_LARGE_TITLE_LENGTH ? "section" : "title"}>
                 {title}
               </AppText>
               {subtitle}

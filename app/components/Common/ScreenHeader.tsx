@@ -16,21 +16,24 @@ export interface ScreenHeaderProps {
   subtitle?: string;
 }
 
-/** The longest title that fits a 360 dp phone at the outdoor header size. */
+/** The longest texts that fit one line of a 360 dp phone at the outdoor sizes. */
 const MAX_OUTDOOR_TITLE_LENGTH = 10;
+const MAX_OUTDOOR_SUBTITLE_LENGTH = 23;
 
-export function ScreenHeader({ title, subtitle }: ScreenHeaderProps) {
+export function ScreenHeader({ title, subtitle = "" }: ScreenHeaderProps) {
   const navigation = useAppNavigation();
   const styles = useThemedStyles(createStyles);
   const insets = useSafeAreaInsets();
-  const isCompact = useTheme().isOutdoor && title.length > MAX_OUTDOOR_TITLE_LENGTH;
+  const { isOutdoor } = useTheme();
+  const isTitleLong = isOutdoor && title.length > MAX_OUTDOOR_TITLE_LENGTH;
+  const isSubtitleLong = isOutdoor && subtitle.length > MAX_OUTDOOR_SUBTITLE_LENGTH;
   return (
     <Row gap={6} style={[styles.header, { paddingTop: insets.top + 8 }]}>
       <IconButton icon="arrow-back" label="Back" variant="disc" onPress={navigation.goBack} />
       <View style={styles.text}>
         <AppText
           role="heading"
-          variant={isCompact ? "title" : "header"}
+          variant={isTitleLong ? "title" : "header"}
           color="primary"
           numberOfLines={1}
           adjustsFontSizeToFit
@@ -38,7 +41,7 @@ export function ScreenHeader({ title, subtitle }: ScreenHeaderProps) {
           {title}
         </AppText>
         {subtitle ? (
-          <AppText variant="secondary" color="textSecondary" numberOfLines={2}>
+          <AppText variant={isSubtitleLong ? "caption" : "secondary"} color="textSecondary" numberOfLines={2}>
             {subtitle}
           </AppText>
         ) : null}

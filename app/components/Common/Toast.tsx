@@ -14,9 +14,15 @@ interface ToastProps extends ToastContent {
 }
 
 export function Toast({ title, message, isError, picture, children }: ToastProps) {
-  const { colors } = useTheme();
+  const { colors, isOutdoor } = useTheme();
   return (
-    <EntryAnimation style={[styles.toast, { backgroundColor: isError ? colors.dangerText : colors.dark }]}>
+    <EntryAnimation
+      style={[
+        styles.toast,
+        { backgroundColor: isError ? colors.dangerText : colors.dark },
+        isOutdoor && { outlineWidth: 4, outlineStyle: "solid", outlineColor: colors.page },
+      ]}
+    >
       {picture ?? <Icon name={isError ? "alert-circle" : "checkmark-circle"} size={24} color="onFill" />}
       <View style={styles.text}>
         <AppText variant="button" color="onFill">

@@ -39,7 +39,7 @@ export function TrackingCard() {
         speedKn !== undefined && formatSpeed(speedKn, units).replace(" ", "\u00a0"),
       );
     }
-    if (!trackingEnabled) return "Switch on to draw the ship's route";
+    if (!trackingEnabled) return "Draws the ship's route";
     return isLocationGranted ? "Waiting for a GPS position…" : "No position yet";
   }
 
