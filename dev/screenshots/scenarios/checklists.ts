@@ -36,6 +36,20 @@ export const scenarios: Scenario[] = [
   buildGuideScenario("checklist-run-reopen", "sampleVoyage", (app) =>
     app.pressControls("Checklist", /^Whalers Bay/, "Reopen"),
   ),
+  buildGuideScenario("checklist-untick-dialog", "sampleVoyage", (app) =>
+    app.pressControls("Open checklist", /^Current site guideline/),
+  ),
+  buildGuideScenario("checklist-delete-dialog", "sampleVoyage", (app) =>
+    app.pressControls("Open checklist", "Delete checklist"),
+  ),
+  buildGuideScenario("checklist-run-opened-by-sync", "sampleVoyage", async (app) => {
+    await app.pressControls("Open checklist");
+    await app.page.evaluate(async () => {
+      const { checklistRuns, schedule } = iceblink.stores.voyages.getState().activeRecords;
+      await checklistRuns.saveRecords((runs) => runs.map((run) => ({ ...run, state: "completed" })));
+      await schedule.saveRecords((items) => items.map((item) => ({ ...item, status: "cancelled" })));
+    });
+  }),
   buildGuideScenario("checklist-skip-invalid", "sampleVoyage", (app) =>
     app.pressControls("Open checklist", "Skip: Headcount out and in", "Save reason"),
   ),

@@ -23,6 +23,15 @@ export const scenarios: Scenario[] = [
     initialData: "none",
     runSteps: (app) => app.pressControls("Guide", ...TEST_GUIDE_PIN),
   },
+  {
+    name: "guide-pin-unreadable",
+    initialData: "none",
+    async runSteps(app) {
+      await app.page.evaluate(() => iceblink.stores.settings.updateSettings({ hasGuidePin: true }));
+      await app.page.reload();
+      await app.pressControls("Guide", ...TEST_GUIDE_PIN, "Continue");
+    },
+  },
   buildGuideScenario("guide-pin-wrong", "none", (app) => enterWrongPin(app, 1)),
   buildGuideScenario("guide-pin-lockout", "none", (app) => enterWrongPin(app, 5)),
   buildGuideScenario("guide-pin-forgot", "none", (app) => app.pressControls("Lock", "Guide", "Forgot PIN")),
@@ -35,6 +44,12 @@ export const scenarios: Scenario[] = [
   buildGuideScenario("guide-dashboard-ashore", "none", async (app) => {
     await app.advanceClock(200 * MINUTE_MS);
     await app.page.evaluate(() => iceblink.actions.loadSampleVoyage());
+  }),
+  buildGuideScenario("guide-dashboard-unsaved", "sampleVoyage", async (app) => {
+    await app.fillDisk();
+    await app.pressControls("Quick Log", "Humpback Whale");
+    await app.page.evaluate(() => iceblink.stores.guide.lockGuideMode());
+    await app.openGuideDashboard();
   }),
   buildGuideScenario("guide-dashboard-settings", "emptyVoyage", (app) => app.scrollToText("Lock")),
   buildGuideScenario("guide-dashboard-name", "emptyVoyage", async (app) => {

@@ -117,6 +117,26 @@ export const scenarios: Scenario[] = [
     runSteps: (app) => app.pressControls("Journey", "Export journey"),
   },
   {
+    name: "journey-export-locked",
+    initialData: "sampleVoyage",
+    async runSteps(app) {
+      await app.openGuideDashboard();
+      await app.pressControls("Lock", "Journey", "Export journey");
+      await app.scrollToText("Journey file");
+    },
+  },
+  {
+    name: "sync-export-outside-dates",
+    initialData: "sampleVoyage",
+    async runSteps(app) {
+      await app.pressControls("Settings", "Edit this voyage");
+      await app.pickDateTime("Start date", "2027-01-06");
+      await app.pressControls("Save voyage");
+      await app.findText("Units").waitFor();
+      await app.pressControls("Back", "Sync", "Export my sightings");
+    },
+  },
+  {
     name: "journey-export-parts",
     initialData: "sampleVoyage",
     async runSteps(app) {

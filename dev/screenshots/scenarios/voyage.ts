@@ -69,6 +69,16 @@ export const scenarios: Scenario[] = [
       await app.findText("Update Iceblink").waitFor();
     },
   },
+  {
+    name: "launch-error-boundary",
+    initialData: "emptyVoyage",
+    runSteps: (app) =>
+      app.page.evaluate(() =>
+        iceblink.stores.voyages.setState(({ activeVoyage }) => ({
+          activeVoyage: activeVoyage && { ...activeVoyage, utcOffsets: [] },
+        })),
+      ),
+  },
   { name: "voyage-setup-empty", initialData: "none", runSteps: (app) => app.pressControls("Start a voyage") },
   {
     name: "voyage-setup-invalid",
