@@ -6,7 +6,7 @@ import { getRouteFix, getSampleStart } from "./fixtures/sampleRoute";
 
 const FIX_INTERVAL_MS = 2 * SECOND_MS;
 
-/** Sails the sample route from its fifth day, at the pace of `clock`. */
+/** Emits fixes along the sample route, from its fifth day, as `clock` advances. */
 export function startSimulatedShip(positionSource: FakePositionSource, clock: Clock) {
   const { startInstant } = getSampleStart(clock);
   const ship = { hasGpsSignal: true };

@@ -1,19 +1,18 @@
+import { getChecklistEntryId, type ChecklistItemKey } from "../domain/Checklist/getChecklistEntryId";
 import { skipFormSchema } from "../domain/Checklist/skipForm";
 import type { ChecklistEntry } from "../types/checklist";
 import type { ActionContext } from "./actionContext";
 import { beginRunEdit } from "./checklistActions";
 import { getActiveRecords, getGuideName } from "./selectors";
 
-type ChecklistItemKey = Pick<ChecklistEntry, "runId" | "itemId">;
-
 async function saveEntry(
   context: ActionContext,
-  { runId, itemId }: ChecklistItemKey,
+  itemKey: ChecklistItemKey,
   fields: Pick<ChecklistEntry, "checked" | "checkedAt" | "skipReason">,
 ): Promise<void> {
-  await beginRunEdit(context, runId);
+  await beginRunEdit(context, itemKey.runId);
   await getActiveRecords(context.stores).checklistEntries.saveRecords(() => [
-    { id: `${runId}:${itemId}`, runId, itemId, guideName: getGuideName(context.stores), ...fields },
+    { id: getChecklistEntryId(itemKey), ...itemKey, guideName: getGuideName(context.stores), ...fields },
   ]);
 }
 

@@ -7,7 +7,7 @@ const STOPPED_CLOCK: Clock = {
   getUtcOffsetMinutes: () => -180,
 };
 
-/** An adjustable clock. By default it stands at 12:00 on 9 January 2027 in UTC−3. */
+/** An adjustable clock. By default it is stopped at 12:00 on 9 January 2027 in UTC−3. */
 export function createFakeClock(baseClock = STOPPED_CLOCK) {
   let shiftMs = 0;
   let offsetMinutes: number | null = null;

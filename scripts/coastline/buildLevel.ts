@@ -1,11 +1,10 @@
 import { clipPolygon, type Point } from "lineclip";
-
 import type { CoastlineLevel } from "../../app/types/coastline";
 import { calculateRingArea, getRingBounds, type Ring } from "./ring";
 
 export type TileGrid = Omit<CoastlineLevel, "landTileRanges" | "coastTiles">;
 
-function quantiseRing(ring: Ring, column: number, row: number, tileExtent: number): Ring {
+function quantizeRing(ring: Ring, column: number, row: number, tileExtent: number): Ring {
   return ring
     .map(([x, y]): Point => [Math.round((x - column) * tileExtent), Math.round((y - row) * tileExtent)])
     .filter(([x, y], index, vertices) => {
@@ -31,7 +30,7 @@ function cutRing(ring: Ring, grid: TileGrid): [number, Ring][] {
     if (strip.length === 0) continue;
     for (let row = Math.floor(south); row < Math.min(north, rowCount); row++) {
       const clippedRing = clipPolygon(strip, [column, row, column + 1, row + 1]);
-      const part = quantiseRing(clippedRing, column, row, grid.tileExtent);
+      const part = quantizeRing(clippedRing, column, row, grid.tileExtent);
       if (calculateRingArea(part) > 0) parts.push([row * columnCount + column, part]);
     }
   }

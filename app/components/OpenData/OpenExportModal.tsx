@@ -1,12 +1,11 @@
 import { useMemo } from "react";
-
 import { summarizeOpenExport, type OpenExport } from "../../services/OpenData/shareOpenExport";
 import { formatNumber } from "../../utils/formatText";
 import { AppText } from "../Common/AppText";
 import { Button } from "../Common/Button";
+import { InsetList } from "../Common/InsetList";
 import { SheetModal } from "../Common/SheetModal";
 import { ContentRow } from "../Sync/ContentRow";
-import { InsetList } from "../Sync/InsetList";
 import { OffVoyageBanner } from "../Sync/OffVoyageBanner";
 import { CONTENT_LABELS } from "../Sync/syncLabels";
 import { FORMAT_LABELS, OMISSION_LABELS } from "./openDataLabels";

@@ -1,12 +1,11 @@
 import { StyleSheet, View } from "react-native";
-
 import { isLiveRecord } from "../../domain/Records/syncFields";
 import { formatCancellation } from "../../domain/Schedule/scheduleText";
 import type { Entry } from "../../types/record";
 import type { ScheduleItem } from "../../types/schedule";
 import { AppText } from "../Common/AppText";
+import { InsetList } from "../Common/InsetList";
 import { Row } from "../Common/Row";
-import { InsetList } from "../Sync/InsetList";
 
 interface PlanItemListProps {
   entries: readonly Entry<ScheduleItem>[];

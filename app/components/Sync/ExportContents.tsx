@@ -1,7 +1,7 @@
 import type { ExportSummary } from "../../domain/Sync/summarizeExport";
 import { formatByteCount, formatNumber } from "../../utils/formatText";
+import { InsetList } from "../Common/InsetList";
 import { ContentRow } from "./ContentRow";
-import { InsetList } from "./InsetList";
 import { CONTENT_LABELS } from "./syncLabels";
 
 interface ExportContentsProps {

@@ -1,12 +1,11 @@
 import { StyleSheet } from "react-native";
-
 import type { ImportPreview } from "../../types/sync";
 import { formatNumber } from "../../utils/formatText";
 import { AppText } from "../Common/AppText";
 import { Chip } from "../Common/Chip";
 import { Icon } from "../Common/Icon";
+import { InsetList } from "../Common/InsetList";
 import { Row } from "../Common/Row";
-import { InsetList } from "./InsetList";
 import { CONTENT_LABELS } from "./syncLabels";
 
 interface ImportCountsProps {

@@ -4,7 +4,7 @@ import { getRunStatuses, type ChecklistRunStatus } from "../Checklist/getRunStat
 import { toShipDate } from "../Time/shipTime";
 import type { ReportRecords } from "./reportRecords";
 
-/** A checklist run with the place and time of its schedule item. */
+/** A checklist run with the site and time of its schedule item. */
 export interface LocatedRun extends ChecklistRunStatus, Pick<ReportChecklist, "date" | "time" | "name"> {
   /** Absent if the schedule item was deleted. */
   activity?: ReportActivity;

@@ -2,6 +2,7 @@ import { z } from "zod";
 import { MAX_RECORD_COUNT } from "../../constants/syncLimits";
 import type { ChecklistEntry, ChecklistRun } from "../../types/checklist";
 import { RECORD_TYPES, SYNC_FORMAT_VERSION, syncPayloadSchema, type SyncPayload } from "../../types/sync";
+import { getChecklistEntryId } from "../Checklist/getChecklistEntryId";
 import { isLiveRecord } from "../Records/syncFields";
 import { ImportRefusedError, type RefusalReason } from "./importRefusal";
 import { ALLOWED_RECORD_TYPES, countEntries } from "./syncRecords";
@@ -63,7 +64,7 @@ export function checkPayloadInvariants({ kind, voyage, records }: SyncPayload): 
   checkInvariant(
     records.checklistEntries
       .filter(isLiveRecord<ChecklistEntry>)
-      .every((entry) => entry.id === `${entry.runId}:${entry.itemId}`),
+      .every((entry) => entry.id === getChecklistEntryId(entry)),
     "a checklist entry's id must be runId:itemId",
   );
 }

@@ -3,7 +3,11 @@ import type { Scenario } from "../scenario";
 
 const BIRD_ANSWERS = ["Other bird", "Like a pigeon", "Black", "White", "Next", "White patches on the wings"];
 
-function buildScenario(name: string, controlNames: (string | RegExp)[], visibleText?: string): Scenario {
+function buildIdentifyScenario(
+  name: string,
+  controlNames: (string | RegExp)[],
+  visibleText?: string,
+): Scenario {
   return {
     name: `identify-${name}`,
     initialData: "sampleVoyage",
@@ -17,14 +21,14 @@ function buildScenario(name: string, controlNames: (string | RegExp)[], visibleT
 const openLikelyList = (app: AppDriver) => app.pressControls("View all: Likely here");
 
 export const scenarios: Scenario[] = [
-  buildScenario("kind", []),
-  buildScenario("size", BIRD_ANSWERS.slice(0, 1), "How big was it?"),
-  buildScenario("colors", BIRD_ANSWERS.slice(0, 4), "What were its main colours?"),
-  buildScenario("feature-bird", BIRD_ANSWERS.slice(0, 5), "Dark all over"),
-  buildScenario("feature-penguin", ["Penguin", "Hip high", "Black", "Next"], "What stood out most?"),
-  buildScenario("results-top", BIRD_ANSWERS),
-  buildScenario("results-end", BIRD_ANSWERS, "None of these?"),
-  buildScenario("results-no-exact-match", [
+  buildIdentifyScenario("kind", []),
+  buildIdentifyScenario("size", BIRD_ANSWERS.slice(0, 1), "How big was it?"),
+  buildIdentifyScenario("colors", BIRD_ANSWERS.slice(0, 4), "What were its main colours?"),
+  buildIdentifyScenario("feature-bird", BIRD_ANSWERS.slice(0, 5), "Dark all over"),
+  buildIdentifyScenario("feature-penguin", ["Penguin", "Hip high", "Black", "Next"], "What stood out most?"),
+  buildIdentifyScenario("results-top", BIRD_ANSWERS),
+  buildIdentifyScenario("results-end", BIRD_ANSWERS, "None of these?"),
+  buildIdentifyScenario("results-no-exact-match", [
     "Penguin",
     "Hip high",
     "Green",
@@ -32,7 +36,7 @@ export const scenarios: Scenario[] = [
     "Next",
     "Orange or yellow ear patch",
   ]),
-  buildScenario("region", ["Show matches", /Change region/]),
+  buildIdentifyScenario("region", ["Show matches", /Change region/]),
   { name: "likely-home", initialData: "sampleVoyage", runSteps: (app) => app.scrollToText("Likely here") },
   { name: "likely-no-position", initialData: "none", runSteps: (app) => app.scrollToText("Often seen") },
   { name: "likely-list", initialData: "sampleVoyage", runSteps: openLikelyList },

@@ -15,7 +15,7 @@ function buildScheduleScenario(name: string, runSteps: (app: AppDriver) => Promi
   };
 }
 
-async function advanceClock(app: AppDriver, hourCount: number, expectedText: string): Promise<void> {
+async function advanceHours(app: AppDriver, hourCount: number, expectedText: string): Promise<void> {
   await app.advanceClock(hourCount * HOUR_MS);
   await app.scrollToText(expectedText);
 }
@@ -61,11 +61,11 @@ export const scenarios: Scenario[] = [
   {
     name: "next-today-ashore",
     initialData: "sampleVoyage",
-    runSteps: (app) => advanceClock(app, 2, "Recap and tomorrow's plan"),
+    runSteps: (app) => advanceHours(app, 2, "Recap and tomorrow's plan"),
   },
   {
     name: "next-today-evening",
     initialData: "sampleVoyage",
-    runSteps: (app) => advanceClock(app, 8, "Tomorrow"),
+    runSteps: (app) => advanceHours(app, 8, "Tomorrow"),
   },
 ];

@@ -1,18 +1,14 @@
 import { MAX_SITE_NAME_LENGTH } from "../../../app/types/landingSite";
 import type { AppDriver } from "../../automation/appDriver";
+import { buildGuideScenario } from "../buildGuideScenario";
 import { buildLongText } from "../longText";
 import type { Scenario } from "../scenario";
 
 function buildSitesScenario(name: string, runSteps?: (app: AppDriver) => Promise<unknown>): Scenario {
-  return {
-    name: `sites-${name}`,
-    initialData: "sampleVoyage",
-    async runSteps(app) {
-      await app.openGuideDashboard();
-      await app.pressControls("Landing Sites");
-      await runSteps?.(app);
-    },
-  };
+  return buildGuideScenario(`sites-${name}`, "sampleVoyage", async (app) => {
+    await app.pressControls("Landing Sites");
+    await runSteps?.(app);
+  });
 }
 
 async function openSite(app: AppDriver, siteName: string): Promise<void> {

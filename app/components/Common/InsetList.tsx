@@ -1,10 +1,9 @@
 import { Children, type ReactNode } from "react";
 import { StyleSheet, View } from "react-native";
-
 import { RADII } from "../../constants/layout";
 import type { Theme } from "../../constants/theme";
 import { useThemedStyles } from "../../hooks/Common/useThemedStyles";
-import { Divider } from "../Common/Divider";
+import { Divider } from "./Divider";
 
 interface InsetListProps {
   children: ReactNode;
