@@ -14,13 +14,13 @@ export function formatOneDecimal(value: number): string {
   return ONE_DECIMAL_FORMAT.format(value);
 }
 
-export function pluralize(count: number, singular: string, plural = `${singular}s`): string {
+function pluralizeNoun(count: number, singular: string, plural = `${singular}s`): string {
   return count === 1 ? singular : plural;
 }
 
 /** "1 sighting" or "2,390 sightings". */
 export function formatCount(count: number, singular: string, plural?: string): string {
-  return `${formatNumber(count)} ${pluralize(count, singular, plural)}`;
+  return `${formatNumber(count)} ${pluralizeNoun(count, singular, plural)}`;
 }
 
 /** Joins the non-empty `parts` with middle dots. */
@@ -45,5 +45,5 @@ export function formatByteCount(byteCount: number): string {
 
 /** 3 over "Landings". */
 export function buildCountStatistic(count: number, singular: string): Statistic {
-  return { value: formatNumber(count), label: pluralize(count, singular) };
+  return { value: formatNumber(count), label: pluralizeNoun(count, singular) };
 }
