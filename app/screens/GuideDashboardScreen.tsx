@@ -1,5 +1,4 @@
 import { useStore } from "zustand";
-
 import { ChecklistSection } from "../components/Checklist/ChecklistSection";
 import { GradientTile } from "../components/Common/GradientTile";
 import { Screen } from "../components/Common/Screen";
@@ -16,7 +15,7 @@ import { useActionContext } from "../hooks/Common/useActionContext";
 import { useScheduleItems } from "../hooks/Schedule/useScheduleItems";
 import { useActiveVoyage } from "../hooks/Voyage/useActiveVoyage";
 import { useShipTime } from "../hooks/Voyage/useShipTime";
-import { getQuickLogStore } from "../stores/createQuickLogStore";
+import { getQuickLogStore } from "../stores/Sightings/createQuickLogStore";
 import type { ScreenProps } from "../types/navigation";
 import { formatCount, joinParts } from "../utils/formatText";
 

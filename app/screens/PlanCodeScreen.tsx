@@ -12,7 +12,7 @@ import { formatDayHeading, SHORT_DATE_PATTERN } from "../domain/Time/formatTime"
 import { useCancellableTask } from "../hooks/Common/useCancellableTask";
 import { sharePdf } from "../services/Files/shareExport";
 import { renderPlanHtml } from "../services/Plan/renderPlanHtml";
-import { buildExportPayload } from "../stores/buildExportPayload";
+import { buildExportPayload } from "../stores/Sync/buildExportPayload";
 import type { ScreenProps } from "../types/navigation";
 
 const INSTRUCTIONS = [

@@ -12,7 +12,7 @@ import { useDiscardGuard } from "../hooks/Common/useDiscardGuard";
 import { useTodaySightings } from "../hooks/QuickLog/useTodaySightings";
 import { usePositionWatch } from "../hooks/Tracking/usePosition";
 import { useActiveVoyage } from "../hooks/Voyage/useActiveVoyage";
-import { getQuickLogStore } from "../stores/createQuickLogStore";
+import { getQuickLogStore } from "../stores/Sightings/createQuickLogStore";
 
 export function QuickLogScreen() {
   const voyage = useActiveVoyage();

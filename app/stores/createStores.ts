@@ -1,5 +1,4 @@
 import { createStore } from "zustand/vanilla";
-
 import { createJsonStorage } from "../services/Storage/jsonStorage";
 import { DOCUMENTS_DIRECTORY, TEMPORARY_DIRECTORY, TRASH_DIRECTORY } from "../services/Storage/storagePaths";
 import type { DeviceServices } from "../types/deviceServices";
@@ -7,12 +6,12 @@ import { siteEditSchema } from "../types/landingSite";
 import type { PositionFix } from "../types/position";
 import { ignoreError } from "../utils/ignoreError";
 import { createTaskQueue } from "../utils/taskQueue";
-import { createGuideStore } from "./createGuideStore";
-import { createPositionStore } from "./createPositionStore";
 import { createRecordStore } from "./createRecordStore";
 import { createSettingsStore } from "./createSettingsStore";
-import { createVoyageStore } from "./createVoyageStore";
+import { createGuideStore } from "./Guide/createGuideStore";
 import type { StoreContext } from "./storeContext";
+import { createPositionStore } from "./Tracking/createPositionStore";
+import { createVoyageStore } from "./Voyage/createVoyageStore";
 
 export type Stores = ReturnType<typeof createStores>;
 

@@ -5,7 +5,7 @@ import type { PositionFix } from "../types/position";
 import type { Sighting } from "../types/sighting";
 import type { Voyage } from "../types/voyage";
 import type { Stores } from "./createStores";
-import type { VoyageRecords } from "./createVoyageRecords";
+import type { VoyageRecords } from "./Voyage/createVoyageRecords";
 
 /** Throws if no voyage is active. */
 export function getActiveVoyage({ voyages }: Stores): Voyage {

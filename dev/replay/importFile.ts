@@ -4,7 +4,7 @@ import { fileURLToPath } from "node:url";
 import { ImportRefusedError, REFUSAL_TITLE } from "../../app/domain/Sync/importRefusal";
 import { UNOBSERVED_TASK } from "../../app/services/Files/taskControl";
 import { readArchive } from "../../app/services/Sync/readArchive";
-import { prepareImport } from "../../app/stores/prepareImport";
+import { prepareImport } from "../../app/stores/Sync/prepareImport";
 import type { FileStorage } from "../../app/types/deviceServices";
 import type { Voyage } from "../../app/types/voyage";
 import type { ReplayDevice } from "./replayDevice";

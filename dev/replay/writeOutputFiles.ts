@@ -1,12 +1,11 @@
 import { copyFileSync, mkdirSync } from "node:fs";
 import path from "node:path";
 import { fileURLToPath } from "node:url";
-
 import { UNOBSERVED_TASK } from "../../app/services/Files/taskControl";
 import { TEMPORARY_DIRECTORY } from "../../app/services/Storage/storagePaths";
 import { planExportWithPhotos } from "../../app/services/Sync/exportArchive";
 import { writeArchive } from "../../app/services/Sync/writeArchive";
-import { buildExportPayload } from "../../app/stores/buildExportPayload";
+import { buildExportPayload } from "../../app/stores/Sync/buildExportPayload";
 import type { SyncKind } from "../../app/types/sync";
 import type { ReplayDevice } from "./replayDevice";
 import { writeReportFiles } from "./writeReportFiles";

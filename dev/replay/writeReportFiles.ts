@@ -5,7 +5,7 @@ import { UNOBSERVED_TASK } from "../../app/services/Files/taskControl";
 import { OPEN_FORMATS, shareOpenExport, type OpenFormat } from "../../app/services/OpenData/shareOpenExport";
 import { renderReportHtml } from "../../app/services/Report/renderReportHtml";
 import { shareReportZip } from "../../app/services/Report/shareReport";
-import { generateTripReport } from "../../app/stores/reportActions";
+import { generateTripReport } from "../../app/stores/Report/reportActions";
 import { getActiveRecords, getActiveVoyage } from "../../app/stores/selectors";
 import type { ReplayDevice } from "./replayDevice";
 

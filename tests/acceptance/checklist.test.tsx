@@ -1,6 +1,6 @@
 import { screen } from "@testing-library/react-native";
-import { readRunStatus } from "../../app/stores/checklistActions";
-import { tickChecklistItem } from "../../app/stores/checklistItemActions";
+import { readRunStatus } from "../../app/stores/Checklist/checklistActions";
+import { tickChecklistItem } from "../../app/stores/Checklist/checklistItemActions";
 import { buildHeadcountEntries, TEST_RUN_ID as runId } from "../helpers/checklistFactories";
 import { buildScheduleItem, TEST_INSTANT } from "../helpers/factories";
 import { startUnlockedDevice } from "../helpers/guideDevice";
@@ -10,7 +10,7 @@ import {
   pickDateTime,
   pressControls,
   renderApp,
-  runAndFlush,
+  runActionAndFlush,
 } from "../helpers/renderApp";
 
 const HEADCOUNT_TEXT = "Headcount out and in";
@@ -30,7 +30,7 @@ function getStatus() {
 
 function tickItemsExceptHeadcount() {
   const items = getStatus().items.filter(({ text }) => text !== HEADCOUNT_TEXT);
-  return runAndFlush(() =>
+  return runActionAndFlush(() =>
     Promise.all(items.map(({ id }) => tickChecklistItem(device, { runId, itemId: id }))),
   );
 }
@@ -42,7 +42,7 @@ async function skipHeadcount(reason) {
 }
 
 function addHeadcountEntries(...rows) {
-  return runAndFlush(() => device.records.headcounts.putEntries(() => buildHeadcountEntries(...rows)));
+  return runActionAndFlush(() => device.records.headcounts.putEntries(() => buildHeadcountEntries(...rows)));
 }
 
 describe("acceptance check 8: an unticked required item blocks Complete", () => {

@@ -1,5 +1,4 @@
 import { screen, within } from "@testing-library/react-native";
-
 import { HOUR_MS } from "../../app/constants/units";
 import { SPECIES_CATALOG } from "../../app/content/speciesCatalog";
 import { SPECIES_PHOTOS } from "../../app/content/speciesPhotos";
@@ -13,7 +12,7 @@ import {
   pressControls,
   renderApp,
   renderAppWithVoyage,
-  runAndFlush,
+  runActionAndFlush,
 } from "../helpers/renderApp";
 
 const PAULET_ISLAND = { lat: -63.58, lon: -55.79 };
@@ -33,7 +32,7 @@ async function identifySpecies(device, labels) {
 }
 
 function receiveFix(device, overrides) {
-  return runAndFlush(() => device.stores.position.receiveFix(buildPositionFix(overrides)));
+  return runActionAndFlush(() => device.stores.position.receiveFix(buildPositionFix(overrides)));
 }
 
 const getFirstLogButton = () => screen.getAllByRole("button", { name: /^Log sighting: / })[0];

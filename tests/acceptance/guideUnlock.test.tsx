@@ -9,7 +9,7 @@ import {
   pressControls,
   renderApp,
   restartApp,
-  runAndFlush,
+  runActionAndFlush,
 } from "../helpers/renderApp";
 import { logSighting } from "../helpers/sightingRecords";
 
@@ -35,7 +35,7 @@ describe("acceptance check 4: the first PIN opens guide mode, and the background
   it("asks for the PIN after 31 minutes in the background", async () => {
     const device = await openGuide(await startUnlockedDevice());
 
-    await runAndFlush(() => suspendApp(device, 31 * MINUTE_MS));
+    await runActionAndFlush(() => suspendApp(device, 31 * MINUTE_MS));
     await pressControls("Guide");
 
     expect(screen.getByText("Enter your PIN")).toBeOnTheScreen();
@@ -146,7 +146,7 @@ describe("the Guide Dashboard", () => {
   it("leaves no guide screen in the back stack after locking", async () => {
     await pressControls("Quick Log");
 
-    await runAndFlush(() => suspendApp(device, 31 * MINUTE_MS));
+    await runActionAndFlush(() => suspendApp(device, 31 * MINUTE_MS));
 
     expect(screen.queryAllByText("Quick Log", { includeHiddenElements: true })).toHaveLength(0);
   });
@@ -185,7 +185,7 @@ describe("changes that require guide mode", () => {
     await pressControls(...DELETE_VOYAGE_PATH);
     const confirmButton = getControl("Delete voyage");
 
-    await runAndFlush(() => suspendApp(device, 31 * MINUTE_MS));
+    await runActionAndFlush(() => suspendApp(device, 31 * MINUTE_MS));
 
     expect(confirmButton).not.toBeOnTheScreen();
   });

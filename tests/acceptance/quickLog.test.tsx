@@ -10,7 +10,7 @@ import {
   openGuideDashboard,
   pressControls,
   renderApp,
-  runAndFlush,
+  runActionAndFlush,
 } from "../helpers/renderApp";
 import { getSightings } from "../helpers/sightingRecords";
 import { clearStorageFault, fillDisk } from "../helpers/testDevice";
@@ -65,7 +65,7 @@ describe("a Quick Log tap", () => {
   it("is counted on its tile 50 times for 50 rapid taps", async () => {
     const tile = getControl("Humpback Whale");
 
-    await runAndFlush(() => {
+    await runActionAndFlush(() => {
       for (let tapIndex = 0; tapIndex < 50; tapIndex++) fireEvent.press(tile);
     });
 
@@ -121,7 +121,7 @@ describe("a failed Quick Log save", () => {
   });
 
   it("can be retried after guide mode has locked", async () => {
-    await runAndFlush(device.stores.guide.lockGuideMode);
+    await runActionAndFlush(device.stores.guide.lockGuideMode);
     device.services.storageFaults.fault = null;
     await openGuideDashboard(device);
 
@@ -131,7 +131,7 @@ describe("a failed Quick Log save", () => {
   });
 
   it("is shown on the dashboard after guide mode has locked", async () => {
-    await runAndFlush(device.stores.guide.lockGuideMode);
+    await runActionAndFlush(device.stores.guide.lockGuideMode);
 
     await openGuideDashboard(device);
 
@@ -153,7 +153,7 @@ describe("a failed Quick Log save", () => {
 
 describe("the Quick Log count sheet", () => {
   function openCountSheet() {
-    return runAndFlush(() => fireEvent(getControl("Gentoo Penguin"), "longPress"));
+    return runActionAndFlush(() => fireEvent(getControl("Gentoo Penguin"), "longPress"));
   }
 
   it.each([

@@ -1,7 +1,7 @@
 import { screen, waitFor } from "@testing-library/react-native";
 import { readFixtureFile } from "../helpers/fixtures";
 import { startPopulatedDevice } from "../helpers/populatedDevice";
-import { getControl, pressControls, renderApp, runAndFlush } from "../helpers/renderApp";
+import { getControl, pressControls, renderApp, runActionAndFlush } from "../helpers/renderApp";
 import { getSightings, logSighting, logSightingWithPhoto } from "../helpers/sightingRecords";
 import { snapshotPhotos } from "../helpers/snapshots";
 import { fillDisk, startDevice, startDeviceWithVoyage } from "../helpers/testDevice";
@@ -28,7 +28,7 @@ describe("acceptance check 10: a sync file carries sightings to another device",
     await renderApp(sender);
     await pressControls("Sync", "Export my sightings", "Include photos");
     await runTask("Share file");
-    await runAndFlush(() => screen.unmount());
+    await runActionAndFlush(() => screen.unmount());
     return sender;
   }
 
@@ -103,7 +103,7 @@ describe("Sync", () => {
   it("closes an import preview when guide mode locks", async () => {
     const device = await openPreview(await startPopulatedDevice(), readFixtureFile("sync.zip"));
 
-    await runAndFlush(device.stores.guide.lockGuideMode);
+    await runActionAndFlush(device.stores.guide.lockGuideMode);
 
     expect(screen.queryByText("File for the team")).not.toBeOnTheScreen();
   });
@@ -126,7 +126,7 @@ describe("Sync", () => {
     const device = await renderApp(await startPopulatedDevice());
     await pressControls("Sync", "Export for the team");
 
-    await runAndFlush(device.stores.guide.lockGuideMode);
+    await runActionAndFlush(device.stores.guide.lockGuideMode);
 
     expect(screen.queryByText("Export for the team")).not.toBeOnTheScreen();
   });

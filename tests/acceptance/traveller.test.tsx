@@ -7,7 +7,7 @@ import {
   renderApp,
   renderAppWithVoyage,
   restartApp,
-  runAndFlush,
+  runActionAndFlush,
 } from "../helpers/renderApp";
 
 describe("acceptance check 3: a count of 0 blocks Save", () => {
@@ -60,7 +60,7 @@ describe("acceptance check 11: outdoor mode survives a restart", () => {
   it("restores the brightness in the background", async () => {
     const { services } = await restartAppInOutdoorMode();
 
-    await runAndFlush(() => services.appLifecycle.setForeground(false));
+    await runActionAndFlush(() => services.appLifecycle.setForeground(false));
 
     expect(services.screenBrightness.isAtMaximum).toBe(false);
   });

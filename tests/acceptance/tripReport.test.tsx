@@ -8,7 +8,7 @@ import {
   pressControls,
   renderApp,
   restartApp,
-  runAndFlush,
+  runActionAndFlush,
 } from "../helpers/renderApp";
 import { getSharedFile, openSharedZip, parseCsv, readSharedText } from "../helpers/sharedFiles";
 import { addSightings, addWhaleEncounter } from "../helpers/sightingRecords";
@@ -84,7 +84,7 @@ describe("Trip Report", () => {
   it("shows the stored report after a restart", async () => {
     const device = await restartApp(await openGeneratedReport());
 
-    await runAndFlush(() => device.stores.guide.unlockWithPin(TEST_GUIDE_PIN));
+    await runActionAndFlush(() => device.stores.guide.unlockWithPin(TEST_GUIDE_PIN));
     await pressControls("Guide", "Trip Report");
 
     expect(screen.getByLabelText("Animals: 243")).toBeOnTheScreen();
@@ -92,14 +92,14 @@ describe("Trip Report", () => {
 
   it("says that records have changed", async () => {
     const device = await openGeneratedReport();
-    await runAndFlush(() => addSightings(device, { count: 7 }));
+    await runActionAndFlush(() => addSightings(device, { count: 7 }));
 
     expect(screen.getByText(STALE_NOTICE)).toBeOnTheScreen();
   });
 
   it("removes that notice when it is generated again", async () => {
     const device = await openGeneratedReport();
-    await runAndFlush(() => addSightings(device, { count: 7 }));
+    await runActionAndFlush(() => addSightings(device, { count: 7 }));
 
     await pressControls("Generate again");
 
@@ -108,7 +108,7 @@ describe("Trip Report", () => {
 
   it("asks before sharing a report that is out of date", async () => {
     const device = await openGeneratedReport();
-    await runAndFlush(() => addSightings(device, { count: 7 }));
+    await runActionAndFlush(() => addSightings(device, { count: 7 }));
 
     await pressControls("Share PDF", "Cancel");
 
@@ -118,7 +118,7 @@ describe("Trip Report", () => {
   it("says when only the track has changed", async () => {
     const device = await openGeneratedReport();
 
-    await runAndFlush(() =>
+    await runActionAndFlush(() =>
       device.records.track.mergePoints(
         buildMeridianPoints([
           [0, 0],

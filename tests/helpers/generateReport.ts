@@ -1,4 +1,4 @@
-import { generateTripReport } from "../../app/stores/reportActions";
+import { generateTripReport } from "../../app/stores/Report/reportActions";
 
 export function generateReport({ services, stores }) {
   return generateTripReport(services, stores);

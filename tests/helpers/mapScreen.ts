@@ -1,11 +1,12 @@
 import { fireEvent, screen } from "@testing-library/react-native";
-
-import { pressControls, runAndFlush } from "./renderApp";
+import { pressControls, runActionAndFlush } from "./renderApp";
 
 /** Jest computes no layout, and the map renders only once it has a size. */
 export function layOutMap() {
   const layout = { x: 0, y: 0, width: 390, height: 730 };
-  return runAndFlush(() => fireEvent(screen.getByTestId("map-area"), "layout", { nativeEvent: { layout } }));
+  return runActionAndFlush(() =>
+    fireEvent(screen.getByTestId("map-area"), "layout", { nativeEvent: { layout } }),
+  );
 }
 
 /** Opens the Map from Home. */
@@ -15,5 +16,5 @@ export async function openMap() {
 }
 
 export function finishCameraAnimation() {
-  return runAndFlush(() => jest.advanceTimersByTimeAsync(500));
+  return runActionAndFlush(() => jest.advanceTimersByTimeAsync(500));
 }

@@ -1,7 +1,5 @@
 import { createHash } from "node:crypto";
-
 import { act, fireEvent, render, screen } from "@testing-library/react-native";
-
 import { createApp } from "../../app/createApp";
 import { deviceComponents } from "../../app/device/deviceComponents";
 import { webCryptoProvider } from "../../dev/fakes/webCryptoProvider";
@@ -23,7 +21,7 @@ beforeEach(() => {
 });
 
 /** Runs `action`, then lets pending promises, effects and due timers finish. */
-export async function runAndFlush(action) {
+export async function runActionAndFlush(action) {
   await act(async () => {
     await action();
   });
@@ -36,7 +34,7 @@ export async function renderApp(device?) {
   const { services, stores } = startedDevice;
   const App = createApp({ services, stores, components: deviceComponents });
   render(<App />);
-  await runAndFlush(stores.loadStores);
+  await runActionAndFlush(stores.loadStores);
   return startedDevice;
 }
 
@@ -47,7 +45,7 @@ export async function renderAppWithVoyage(voyageOverrides = {}) {
 /** Ends the process without letting it write, and launches the app again. */
 export async function restartApp(device) {
   device.services.storageFaults.fault = { kind: "termination" };
-  await runAndFlush(() => screen.unmount());
+  await runActionAndFlush(() => screen.unmount());
   return renderApp(await restartDevice(device));
 }
 
@@ -59,7 +57,7 @@ export function getControl(name) {
 /** Presses the controls with these accessible names, in order. */
 export async function pressControls(...names) {
   for (const name of names) {
-    await runAndFlush(() => {
+    await runActionAndFlush(() => {
       fireEvent.press(getControl(name));
     });
   }
@@ -70,13 +68,13 @@ export function getField(label) {
 }
 
 export function fillField(label, text) {
-  return runAndFlush(() => fireEvent.changeText(getField(label), text));
+  return runActionAndFlush(() => fireEvent.changeText(getField(label), text));
 }
 
 export async function pickDateTime(label, value) {
   await pressControls(label);
   const picker = screen.UNSAFE_getByType(deviceComponents.DateTimePicker);
-  await runAndFlush(() => {
+  await runActionAndFlush(() => {
     picker.props.onChange(value);
     picker.props.onClose();
   });
@@ -85,16 +83,16 @@ export async function pickDateTime(label, value) {
 /** Advances the fake clock and the timers together. */
 export function advanceTime(device, durationMs) {
   device.services.clock.advanceTime(durationMs);
-  return runAndFlush(() => jest.advanceTimersByTimeAsync(durationMs));
+  return runActionAndFlush(() => jest.advanceTimersByTimeAsync(durationMs));
 }
 
 export function emitFix({ services }, overrides = {}) {
   const fix = buildPositionFix({ recordedAt: services.clock.getInstant(), ...overrides });
-  return runAndFlush(() => services.positionSource.emitFix(fix));
+  return runActionAndFlush(() => services.positionSource.emitFix(fix));
 }
 
 export async function openGuideDashboard(device) {
   const { getState, setPin, unlockWithPin } = device.stores.guide;
-  await runAndFlush(() => (getState().hasPin ? unlockWithPin(TEST_GUIDE_PIN) : setPin(TEST_GUIDE_PIN)));
+  await runActionAndFlush(() => (getState().hasPin ? unlockWithPin(TEST_GUIDE_PIN) : setPin(TEST_GUIDE_PIN)));
   await pressControls("Guide");
 }

@@ -1,10 +1,9 @@
 import { randomUUID } from "node:crypto";
-
 import { encodePlan } from "../../app/domain/Plan/planFrames";
 import { selectDayPlan } from "../../app/domain/Plan/selectDayPlan";
 import { selectDayItems } from "../../app/domain/Schedule/scheduleOrder";
-import { buildExportPayload } from "../../app/stores/buildExportPayload";
-import { saveScheduleItem } from "../../app/stores/scheduleActions";
+import { saveScheduleItem } from "../../app/stores/Schedule/scheduleActions";
+import { buildExportPayload } from "../../app/stores/Sync/buildExportPayload";
 import { startDeviceWithVoyage } from "./testDevice";
 
 export const PLAN_DATE = "2027-01-09";

@@ -1,13 +1,11 @@
 import { createHash } from "node:crypto";
-
 import JSZip from "jszip";
-
 import { planExportParts } from "../../app/domain/Sync/planExportParts";
 import { UNOBSERVED_TASK } from "../../app/services/Files/taskControl";
 import { planExportWithPhotos, shareExportPart } from "../../app/services/Sync/exportArchive";
 import { readArchive } from "../../app/services/Sync/readArchive";
-import { buildExportPayload } from "../../app/stores/buildExportPayload";
-import { prepareImport } from "../../app/stores/prepareImport";
+import { buildExportPayload } from "../../app/stores/Sync/buildExportPayload";
+import { prepareImport } from "../../app/stores/Sync/prepareImport";
 
 /** Returns the bytes of a one-part export of the active voyage. */
 export async function exportFile({ services, stores }, kind, { includesPhotos = true } = {}) {

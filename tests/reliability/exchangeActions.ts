@@ -1,7 +1,7 @@
 import { UNOBSERVED_TASK } from "../../app/services/Files/taskControl";
 import { shareOpenExport } from "../../app/services/OpenData/shareOpenExport";
 import { shareReportPdf, shareReportZip } from "../../app/services/Report/shareReport";
-import { preparePlanImport } from "../../app/stores/preparePlanImport";
+import { preparePlanImport } from "../../app/stores/Plan/preparePlanImport";
 import { TEST_GUIDE_PIN } from "../../dev/fixtures/guidePin";
 import { generateReport } from "../helpers/generateReport";
 import { startPopulatedDevice } from "../helpers/populatedDevice";

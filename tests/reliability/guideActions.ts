@@ -8,23 +8,23 @@ import {
   reopenChecklistRun,
   startChecklistRun,
   startUnplannedLanding,
-} from "../../app/stores/checklistActions";
+} from "../../app/stores/Checklist/checklistActions";
 import {
   clearChecklistItem,
   skipChecklistItem,
   tickChecklistItem,
-} from "../../app/stores/checklistItemActions";
-import { createQuickLogStore } from "../../app/stores/createQuickLogStore";
-import { deleteScheduleItem } from "../../app/stores/deleteScheduleItem";
-import { markDuplicates, unmarkDuplicates } from "../../app/stores/duplicateActions";
-import { deleteHeadcountEntry, saveHeadcountEntry } from "../../app/stores/headcountActions";
+} from "../../app/stores/Checklist/checklistItemActions";
+import { deleteHeadcountEntry, saveHeadcountEntry } from "../../app/stores/Checklist/headcountActions";
+import { markDuplicates, unmarkDuplicates } from "../../app/stores/Report/duplicateActions";
+import { deleteScheduleItem } from "../../app/stores/Schedule/deleteScheduleItem";
 import {
   copyScheduleItems,
   moveScheduleItem,
   saveScheduleItem,
   setScheduleItemDone,
-} from "../../app/stores/scheduleActions";
-import { removeSiteEdit, saveSite } from "../../app/stores/siteActions";
+} from "../../app/stores/Schedule/scheduleActions";
+import { createQuickLogStore } from "../../app/stores/Sightings/createQuickLogStore";
+import { removeSiteEdit, saveSite } from "../../app/stores/Sites/siteActions";
 import { OTHER_GUIDE_PIN, TEST_GUIDE_PIN } from "../../dev/fixtures/guidePin";
 import { generateReport } from "../helpers/generateReport";
 import { addScheduleItem } from "../helpers/landingRecords";

@@ -1,11 +1,11 @@
 import assert from "node:assert/strict";
 import { storePhoto } from "../../app/services/Photos/photoFiles";
-import { createDiaryDraftStore } from "../../app/stores/createDiaryDraftStore";
+import { createDiaryDraftStore } from "../../app/stores/Journey/createDiaryDraftStore";
 import {
   commitSightingDraft,
   discardSightingDraft,
   removeDraftPhoto,
-} from "../../app/stores/sightingDraftActions";
+} from "../../app/stores/Sightings/sightingDraftActions";
 import { buildPositionFix, buildSightingDraft, buildVoyageContent } from "../helpers/factories";
 import { getSightings } from "../helpers/sightingRecords";
 

@@ -2,7 +2,7 @@ import { screen } from "@testing-library/react-native";
 import { BUNDLED_SITES } from "../../app/content/bundledSites";
 import { SPECIES_CATALOG } from "../../app/content/speciesCatalog";
 import { LandingSiteDetailScreen } from "../../app/screens/LandingSiteDetailScreen";
-import { AUTOSAVE_DELAY_MS } from "../../app/stores/createDiaryDraftStore";
+import { AUTOSAVE_DELAY_MS } from "../../app/stores/Journey/createDiaryDraftStore";
 import { addLanding } from "../helpers/landingRecords";
 import {
   advanceTime,
@@ -11,7 +11,7 @@ import {
   pressControls,
   renderApp,
   restartApp,
-  runAndFlush,
+  runActionAndFlush,
 } from "../helpers/renderApp";
 import { logSighting } from "../helpers/sightingRecords";
 import { clearStorageFault, fillDisk, startDeviceWithVoyage } from "../helpers/testDevice";
@@ -58,7 +58,7 @@ describe("with an 8-hour gap in the track", () => {
   });
 
   it("shows kilometres in metric units", async () => {
-    await runAndFlush(() => device.stores.settings.updateSettings({ units: "metric" }));
+    await runActionAndFlush(() => device.stores.settings.updateSettings({ units: "metric" }));
 
     expect(screen.getByLabelText("km: 148.2")).toBeOnTheScreen();
   });

@@ -13,7 +13,7 @@ import {
   pressControls,
   renderApp,
   renderAppWithVoyage,
-  runAndFlush,
+  runActionAndFlush,
 } from "../helpers/renderApp";
 import { logSighting } from "../helpers/sightingRecords";
 import { startDeviceWithVoyage } from "../helpers/testDevice";
@@ -149,7 +149,9 @@ describe("tracking", () => {
   it("stops following when the map is panned", async () => {
     await openMapWhileTracking();
 
-    await runAndFlush(() => fireGestureHandler(getByGestureTestId("map-pan"), [{ state: State.ACTIVE }]));
+    await runActionAndFlush(() =>
+      fireGestureHandler(getByGestureTestId("map-pan"), [{ state: State.ACTIVE }]),
+    );
 
     expect(getControl("Follow the ship")).not.toBeChecked();
   });
@@ -173,11 +175,11 @@ describe("camera", () => {
   ])("renders once for 30 frames of %s", async (testId, frameEvent) => {
     // fireGestureHandler sends all frames at once, which React would batch into one render anyway.
     const { handlers } = getByGestureTestId(testId);
-    await runAndFlush(() => handlers.onStart({}));
+    await runActionAndFlush(() => handlers.onStart({}));
     buildScaleBar.mockClear();
 
-    for (let frame = 0; frame < 30; frame++) await runAndFlush(() => handlers.onChange(frameEvent));
-    await runAndFlush(() => handlers.onEnd({ velocityX: 0, velocityY: 0 }));
+    for (let frame = 0; frame < 30; frame++) await runActionAndFlush(() => handlers.onChange(frameEvent));
+    await runActionAndFlush(() => handlers.onEnd({ velocityX: 0, velocityY: 0 }));
     await finishCameraAnimation();
 
     expect(buildScaleBar).toHaveBeenCalledTimes(1);
@@ -195,7 +197,9 @@ describe("camera", () => {
   it("zooms in on a double tap", async () => {
     const { zoom } = getDrawnViewport();
 
-    await runAndFlush(() => fireGestureHandler(getByGestureTestId("map-double-tap"), [{ x: 100, y: 200 }]));
+    await runActionAndFlush(() =>
+      fireGestureHandler(getByGestureTestId("map-double-tap"), [{ x: 100, y: 200 }]),
+    );
     await finishCameraAnimation();
 
     expect(getDrawnViewport().zoom).toBeCloseTo(zoom + 1);

@@ -1,5 +1,5 @@
 import { fireEvent, screen } from "@testing-library/react-native";
-import { pressControls, renderApp, restartApp, runAndFlush } from "../helpers/renderApp";
+import { pressControls, renderApp, restartApp, runActionAndFlush } from "../helpers/renderApp";
 import { logSighting } from "../helpers/sightingRecords";
 import { startDeviceWithVoyage } from "../helpers/testDevice";
 
@@ -55,7 +55,7 @@ describe("My Sightings", () => {
     await renderList({ photos: ["photos/00000000-0000-4000-8000-000000000000.jpg"] });
     await pressControls(/^Gentoo Penguin/);
 
-    await runAndFlush(() => fireEvent(screen.getByTestId("photo"), "error", { nativeEvent: {} }));
+    await runActionAndFlush(() => fireEvent(screen.getByTestId("photo"), "error", { nativeEvent: {} }));
 
     expect(screen.getByText("Photo not included")).toBeOnTheScreen();
   });

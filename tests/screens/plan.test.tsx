@@ -1,8 +1,7 @@
 import { fireEvent, screen } from "@testing-library/react-native";
 import { CameraView, useCameraPermissions } from "expo-camera";
-
 import { HOUR_MS } from "../../app/constants/units";
-import { openGuideDashboard, pressControls, renderApp, runAndFlush } from "../helpers/renderApp";
+import { openGuideDashboard, pressControls, renderApp, runActionAndFlush } from "../helpers/renderApp";
 import { editItem, issueCodes, startDeviceWithSchedule } from "../helpers/scheduleDevice";
 import { startDeviceWithVoyage } from "../helpers/testDevice";
 
@@ -15,7 +14,7 @@ function setCameraPermission(granted) {
 }
 
 function emitCameraEvent(name, event?) {
-  return runAndFlush(() => fireEvent(screen.UNSAFE_getByType(CameraView), name, event));
+  return runActionAndFlush(() => fireEvent(screen.UNSAFE_getByType(CameraView), name, event));
 }
 
 async function scanCodes(codes) {

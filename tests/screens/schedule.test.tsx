@@ -10,7 +10,7 @@ import {
   openGuideDashboard,
   pressControls,
   renderApp,
-  runAndFlush,
+  runActionAndFlush,
 } from "../helpers/renderApp";
 import { editItem, getDayTitles, getItem, startDeviceWithSchedule } from "../helpers/scheduleDevice";
 import { fillDisk } from "../helpers/testDevice";
@@ -51,7 +51,7 @@ describe("Schedule", () => {
   });
 
   it("moves an item with a screen reader's action", async () => {
-    await runAndFlush(() =>
+    await runActionAndFlush(() =>
       fireEvent(getControl(LANDING_ROW), "accessibilityAction", { nativeEvent: { actionName: "up" } }),
     );
 

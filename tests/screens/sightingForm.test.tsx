@@ -11,7 +11,7 @@ import {
   renderApp,
   renderAppWithVoyage,
   restartApp,
-  runAndFlush,
+  runActionAndFlush,
 } from "../helpers/renderApp";
 import { openGentooForm, renderGentooForm } from "../helpers/sightingFormScreen";
 import { getSightings } from "../helpers/sightingRecords";
@@ -24,7 +24,7 @@ describe("saving", () => {
     const device = await renderGentooForm();
     const saveButton = getControl("Save");
 
-    await runAndFlush(() => [fireEvent.press(saveButton), fireEvent.press(saveButton)]);
+    await runActionAndFlush(() => [fireEvent.press(saveButton), fireEvent.press(saveButton)]);
 
     expect(getSightings(device)).toHaveLength(1);
   });
@@ -136,7 +136,7 @@ describe("the draft", () => {
     const device = await renderGentooForm();
     await fillField("Count", "7");
 
-    await runAndFlush(() => screen.unmount());
+    await runActionAndFlush(() => screen.unmount());
     await renderApp(device);
 
     expect(getField("Count")).toHaveDisplayValue("7");

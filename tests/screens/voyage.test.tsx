@@ -1,6 +1,5 @@
 import { screen } from "@testing-library/react-native";
 import { BackHandler } from "react-native";
-
 import { HOUR_MS } from "../../app/constants/units";
 import { getVoyagePath } from "../../app/services/Storage/storagePaths";
 import { buildVoyageContent } from "../helpers/factories";
@@ -14,7 +13,7 @@ import {
   renderApp,
   renderAppWithVoyage,
   restartApp,
-  runAndFlush,
+  runActionAndFlush,
 } from "../helpers/renderApp";
 import { startDeviceWithVoyage } from "../helpers/testDevice";
 
@@ -107,7 +106,7 @@ describe("while guide mode is locked", () => {
     const device = await renderApp(await startUnlockedDevice());
     await pressControls("Settings", "Edit this voyage");
     await fillField("Voyage name", "Renamed");
-    await runAndFlush(device.stores.guide.lockGuideMode);
+    await runActionAndFlush(device.stores.guide.lockGuideMode);
 
     await pressControls("Save voyage");
 
@@ -256,7 +255,7 @@ describe("the app shell", () => {
     await renderAppWithVoyage();
     await pressControls("My Sightings", "Log sighting", "Species");
 
-    await runAndFlush(addEventListener.mock.lastCall[1]);
+    await runActionAndFlush(addEventListener.mock.lastCall[1]);
 
     expect(screen.getAllByRole("heading").map((heading) => heading.props.children)).toEqual(["Sighting"]);
   });

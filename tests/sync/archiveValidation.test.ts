@@ -6,7 +6,7 @@ import {
   MAX_UNPACKED_ENTRY_BYTES,
 } from "../../app/constants/syncLimits";
 import { parseSyncPayload } from "../../app/domain/Sync/validatePayload";
-import { buildExportPayload } from "../../app/stores/buildExportPayload";
+import { buildExportPayload } from "../../app/stores/Sync/buildExportPayload";
 import { TEST_INSTANT } from "../helpers/factories";
 import { startPopulatedDevice } from "../helpers/populatedDevice";
 import { snapshotDisk, snapshotPhotos, snapshotRecords } from "../helpers/snapshots";

@@ -4,7 +4,7 @@ import { UNOBSERVED_TASK } from "../../app/services/Files/taskControl";
 import { getVoyagePath } from "../../app/services/Storage/storagePaths";
 import { planExportWithPhotos, shareExportPart } from "../../app/services/Sync/exportArchive";
 import { writeArchive } from "../../app/services/Sync/writeArchive";
-import { buildExportPayload } from "../../app/stores/buildExportPayload";
+import { buildExportPayload } from "../../app/stores/Sync/buildExportPayload";
 import { buildSighting, TEST_INSTANT } from "../helpers/factories";
 import { writeDiaryNote } from "../helpers/populatedDevice";
 import { getSightings } from "../helpers/sightingRecords";

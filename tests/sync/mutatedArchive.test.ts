@@ -2,7 +2,7 @@ import fc from "fast-check";
 import JSZip from "jszip";
 import { ImportRefusedError } from "../../app/domain/Sync/importRefusal";
 import { parseSyncPayload } from "../../app/domain/Sync/validatePayload";
-import { buildExportPayload } from "../../app/stores/buildExportPayload";
+import { buildExportPayload } from "../../app/stores/Sync/buildExportPayload";
 import { TEST_INSTANT, TEST_VOYAGE_ID } from "../helpers/factories";
 import { readFixtureFile } from "../helpers/fixtures";
 import { snapshotDisk, snapshotPhotos, snapshotRecords } from "../helpers/snapshots";

@@ -1,4 +1,4 @@
-import { parseReportModel } from "../../app/stores/reportActions";
+import { parseReportModel } from "../../app/stores/Report/reportActions";
 import { createFakeServices } from "../../dev/fakes/createFakeServices";
 import { createMemoryFileStorage } from "../../dev/fakes/memoryFileStorage";
 import { readFixtureDocuments, readFixtureFile } from "../helpers/fixtures";

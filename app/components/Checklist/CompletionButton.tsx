@@ -2,7 +2,7 @@ import { useOverlays, type Confirmation } from "../../contexts/OverlayContext";
 import type { ChecklistRunStatus } from "../../domain/Checklist/getRunStatus";
 import { useActionContext } from "../../hooks/Common/useActionContext";
 import { useAsyncAction } from "../../hooks/Common/useAsyncAction";
-import { completeChecklistRun, reopenChecklistRun } from "../../stores/checklistActions";
+import { completeChecklistRun, reopenChecklistRun } from "../../stores/Checklist/checklistActions";
 import { formatCount } from "../../utils/formatText";
 import { Button } from "../Common/Button";
 

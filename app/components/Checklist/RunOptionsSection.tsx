@@ -4,7 +4,7 @@ import type { LandingChecklist } from "../../domain/Checklist/landingChecklists"
 import { useActionContext } from "../../hooks/Common/useActionContext";
 import { useAppNavigation } from "../../hooks/Common/useAppNavigation";
 import { useAsyncAction } from "../../hooks/Common/useAsyncAction";
-import { changeRunTemplate, deleteChecklistRun } from "../../stores/checklistActions";
+import { changeRunTemplate, deleteChecklistRun } from "../../stores/Checklist/checklistActions";
 import { AppText } from "../Common/AppText";
 import { Button } from "../Common/Button";
 import { Card } from "../Common/Card";

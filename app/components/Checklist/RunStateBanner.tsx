@@ -3,7 +3,7 @@ import { formatRecentTime } from "../../domain/Time/formatTime";
 import { useAsyncAction } from "../../hooks/Common/useAsyncAction";
 import { useShipTime } from "../../hooks/Voyage/useShipTime";
 import { useVoyageRecords } from "../../hooks/Voyage/useVoyageRecords";
-import { setScheduleItemDone } from "../../stores/scheduleActions";
+import { setScheduleItemDone } from "../../stores/Schedule/scheduleActions";
 import { Banner } from "../Common/Banner";
 import { Button } from "../Common/Button";
 

@@ -5,7 +5,7 @@ import { skipFormSchema } from "../../domain/Checklist/skipForm";
 import { useActionContext } from "../../hooks/Common/useActionContext";
 import { useAsyncAction } from "../../hooks/Common/useAsyncAction";
 import { useSaveAction } from "../../hooks/Common/useSaveAction";
-import { clearChecklistItem, skipChecklistItem } from "../../stores/checklistItemActions";
+import { clearChecklistItem, skipChecklistItem } from "../../stores/Checklist/checklistItemActions";
 import { MAX_SKIP_REASON_LENGTH } from "../../types/checklist";
 import { AppText } from "../Common/AppText";
 import { Button } from "../Common/Button";

@@ -1,9 +1,8 @@
 import { useState } from "react";
-
 import { useActionContext } from "../../hooks/Common/useActionContext";
 import { useAppNavigation } from "../../hooks/Common/useAppNavigation";
 import { useAsyncAction } from "../../hooks/Common/useAsyncAction";
-import { startUnplannedLanding } from "../../stores/checklistActions";
+import { startUnplannedLanding } from "../../stores/Checklist/checklistActions";
 import type { LandingSite } from "../../types/landingSite";
 import { Button } from "../Common/Button";
 import { SitePickerModal } from "../Sites/SitePickerModal";

@@ -1,12 +1,11 @@
 import { StyleSheet, View } from "react-native";
 import { useStore } from "zustand";
-
 import { RADII, SPACING } from "../../constants/layout";
 import { SAVE_ERROR_MESSAGE } from "../../constants/messages";
 import type { Theme } from "../../constants/theme";
 import { formatDate } from "../../domain/Time/formatTime";
 import { useThemedStyles } from "../../hooks/Common/useThemedStyles";
-import type { DiaryDraftStore } from "../../stores/createDiaryDraftStore";
+import type { DiaryDraftStore } from "../../stores/Journey/createDiaryDraftStore";
 import { MAX_DIARY_LENGTH } from "../../types/diary";
 import type { CalendarDate } from "../../types/time";
 import { formatNumber } from "../../utils/formatText";

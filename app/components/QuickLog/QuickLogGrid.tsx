@@ -4,7 +4,7 @@ import { SPACING } from "../../constants/layout";
 import { countAnimals } from "../../domain/Sightings/selectSightings";
 import { useScaledWindowWidth } from "../../hooks/Common/useScaledWindowWidth";
 import { useQuickLogSpecies } from "../../hooks/QuickLog/useQuickLogSpecies";
-import type { QuickLogStore } from "../../stores/createQuickLogStore";
+import type { QuickLogStore } from "../../stores/Sightings/createQuickLogStore";
 import type { Sighting } from "../../types/sighting";
 import { groupByKey } from "../../utils/collections";
 import { QuickLogTile } from "./QuickLogTile";

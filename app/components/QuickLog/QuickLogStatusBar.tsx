@@ -5,7 +5,7 @@ import { TOUCH_TARGETS } from "../../constants/layout";
 import { getSightingName } from "../../content/speciesCatalog";
 import { countAnimals, getSpeciesIds } from "../../domain/Sightings/selectSightings";
 import { useAsyncAction } from "../../hooks/Common/useAsyncAction";
-import type { QuickLogStore, QuickSighting } from "../../stores/createQuickLogStore";
+import type { QuickLogStore, QuickSighting } from "../../stores/Sightings/createQuickLogStore";
 import type { Sighting } from "../../types/sighting";
 import { formatCount, formatNumber } from "../../utils/formatText";
 import { Button } from "../Common/Button";

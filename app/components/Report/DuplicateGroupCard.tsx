@@ -9,7 +9,7 @@ import { useAppNavigation } from "../../hooks/Common/useAppNavigation";
 import { useAsyncAction } from "../../hooks/Common/useAsyncAction";
 import { useUtcOffsets } from "../../hooks/Voyage/useShipTime";
 import { useVoyageRecords } from "../../hooks/Voyage/useVoyageRecords";
-import { markDuplicates, unmarkDuplicates } from "../../stores/duplicateActions";
+import { markDuplicates, unmarkDuplicates } from "../../stores/Report/duplicateActions";
 import type { Sighting } from "../../types/sighting";
 import { formatNumber, joinParts } from "../../utils/formatText";
 import { AppText } from "../Common/AppText";

@@ -1,5 +1,4 @@
 import { ActivityIndicator, StyleSheet } from "react-native";
-
 import { SAVE_ERROR_MESSAGE } from "../../constants/messages";
 import { useServices, useStores } from "../../contexts/AppContext";
 import { useTheme } from "../../contexts/ThemeContext";
@@ -7,7 +6,7 @@ import { useAsyncAction } from "../../hooks/Common/useAsyncAction";
 import { useReportFreshness } from "../../hooks/Report/useReportFreshness";
 import { useStoredReport } from "../../hooks/Report/useStoredReport";
 import { useSightings } from "../../hooks/Sightings/useSightings";
-import { generateTripReport } from "../../stores/reportActions";
+import { generateTripReport } from "../../stores/Report/reportActions";
 import type { Voyage } from "../../types/voyage";
 import { Button } from "../Common/Button";
 import { EmptyState } from "../Common/EmptyState";

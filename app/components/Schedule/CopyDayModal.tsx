@@ -4,7 +4,7 @@ import { selectDayItems } from "../../domain/Schedule/scheduleOrder";
 import { formatShortDate } from "../../domain/Time/formatTime";
 import { useSaveAction } from "../../hooks/Common/useSaveAction";
 import { useVoyageRecords } from "../../hooks/Voyage/useVoyageRecords";
-import { copyScheduleItems } from "../../stores/scheduleActions";
+import { copyScheduleItems } from "../../stores/Schedule/scheduleActions";
 import type { ScheduleItem } from "../../types/schedule";
 import type { CalendarDate } from "../../types/time";
 import { formatCount } from "../../utils/formatText";

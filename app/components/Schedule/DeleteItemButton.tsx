@@ -3,7 +3,7 @@ import type { LandingChecklist } from "../../domain/Checklist/landingChecklists"
 import { useLandingChecklist } from "../../hooks/Checklist/useLandingChecklists";
 import { useActionContext } from "../../hooks/Common/useActionContext";
 import { useAsyncAction } from "../../hooks/Common/useAsyncAction";
-import { deleteScheduleItem } from "../../stores/deleteScheduleItem";
+import { deleteScheduleItem } from "../../stores/Schedule/deleteScheduleItem";
 import type { ScheduleItem } from "../../types/schedule";
 import { formatCount } from "../../utils/formatText";
 import { Banner } from "../Common/Banner";

@@ -2,12 +2,11 @@ import { useState } from "react";
 import { AccessibilityInfo, StyleSheet } from "react-native";
 import Animated, { useAnimatedRef } from "react-native-reanimated";
 import Sortable from "react-native-sortables";
-
 import { SPACING } from "../../constants/layout";
 import { useServices } from "../../contexts/AppContext";
 import { useAsyncAction } from "../../hooks/Common/useAsyncAction";
 import { useVoyageRecords } from "../../hooks/Voyage/useVoyageRecords";
-import { moveScheduleItem } from "../../stores/scheduleActions";
+import { moveScheduleItem } from "../../stores/Schedule/scheduleActions";
 import type { ScheduleItem } from "../../types/schedule";
 import { ChipButton } from "../Common/ChipButton";
 import { Row } from "../Common/Row";

@@ -1,6 +1,6 @@
 import { useAsyncAction } from "../../hooks/Common/useAsyncAction";
 import { useVoyageRecords } from "../../hooks/Voyage/useVoyageRecords";
-import { setScheduleItemDone } from "../../stores/scheduleActions";
+import { setScheduleItemDone } from "../../stores/Schedule/scheduleActions";
 import type { ScheduleItem } from "../../types/schedule";
 import { Touchable } from "../Common/Touchable";
 import { ItemMarker } from "./ItemMarker";

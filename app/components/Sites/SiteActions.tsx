@@ -1,10 +1,9 @@
 import { StyleSheet } from "react-native";
-
 import { useStores } from "../../contexts/AppContext";
 import { useOverlays, type Confirmation } from "../../contexts/OverlayContext";
 import { useAppNavigation } from "../../hooks/Common/useAppNavigation";
 import { useAsyncAction } from "../../hooks/Common/useAsyncAction";
-import { removeSiteEdit } from "../../stores/siteActions";
+import { removeSiteEdit } from "../../stores/Sites/siteActions";
 import type { LandingSite } from "../../types/landingSite";
 import { Button } from "../Common/Button";
 import { Row } from "../Common/Row";

@@ -1,5 +1,5 @@
 import { formatDateRange } from "../../domain/Time/formatTime";
-import type { PendingImport } from "../../stores/prepareImport";
+import type { PendingImport } from "../../stores/Sync/prepareImport";
 import type { ImportOptions } from "../../types/sync";
 import { ChoiceList } from "./ChoiceList";
 

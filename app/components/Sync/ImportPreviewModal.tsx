@@ -7,7 +7,7 @@ import { useServices, useStores } from "../../contexts/AppContext";
 import { formatDateRange, formatShipDate } from "../../domain/Time/formatTime";
 import { toShipTime } from "../../domain/Time/shipTime";
 import { useCancellableTask } from "../../hooks/Common/useCancellableTask";
-import type { PendingImport } from "../../stores/prepareImport";
+import type { PendingImport } from "../../stores/Sync/prepareImport";
 import type { ImportSource } from "../../types/sync";
 import { joinParts } from "../../utils/formatText";
 import { AppText } from "../Common/AppText";

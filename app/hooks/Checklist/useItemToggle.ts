@@ -1,6 +1,6 @@
 import { useOverlays, type Confirmation } from "../../contexts/OverlayContext";
 import type { ChecklistItemStatus } from "../../domain/Checklist/getRunStatus";
-import { clearChecklistItem, tickChecklistItem } from "../../stores/checklistItemActions";
+import { clearChecklistItem, tickChecklistItem } from "../../stores/Checklist/checklistItemActions";
 import { useActionContext } from "../Common/useActionContext";
 import { useAsyncAction } from "../Common/useAsyncAction";
 

@@ -1,5 +1,5 @@
 import { useStores } from "../../contexts/AppContext";
-import { startChecklistRun } from "../../stores/checklistActions";
+import { startChecklistRun } from "../../stores/Checklist/checklistActions";
 import type { ScheduleItem } from "../../types/schedule";
 import { useAppNavigation } from "../Common/useAppNavigation";
 import { useAsyncAction } from "../Common/useAsyncAction";

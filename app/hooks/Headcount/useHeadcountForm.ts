@@ -4,7 +4,7 @@ import { useOverlays } from "../../contexts/OverlayContext";
 import { formatPersonCounts } from "../../domain/Headcount/formatHeadcount";
 import { buildHeadcountFormSchema, type HeadcountFormValues } from "../../domain/Headcount/headcountForm";
 import { ZERO_PERSON_COUNTS } from "../../domain/Headcount/personCounts";
-import { deleteHeadcountEntry, saveHeadcountEntry } from "../../stores/headcountActions";
+import { deleteHeadcountEntry, saveHeadcountEntry } from "../../stores/Checklist/headcountActions";
 import type { HeadcountEntry } from "../../types/checklist";
 import { useActionContext } from "../Common/useActionContext";
 import { useAsyncAction } from "../Common/useAsyncAction";

@@ -1,10 +1,9 @@
 import { usePreventRemove } from "@react-navigation/native";
 import { useEffect, useMemo } from "react";
 import { useStore } from "zustand";
-
 import { useServices } from "../../contexts/AppContext";
 import { useOverlays } from "../../contexts/OverlayContext";
-import { createDiaryDraftStore, type DiaryDraftStore } from "../../stores/createDiaryDraftStore";
+import { createDiaryDraftStore, type DiaryDraftStore } from "../../stores/Journey/createDiaryDraftStore";
 import { useAppNavigation } from "../Common/useAppNavigation";
 import { DISCARD_CONFIRMATION } from "../Common/useDiscardGuard";
 import { useVoyageRecords } from "../Voyage/useVoyageRecords";

@@ -1,11 +1,10 @@
 import { useRef, useState } from "react";
-
 import { useServices, useStores } from "../../contexts/AppContext";
 import { createFrameCollector } from "../../domain/Plan/createFrameCollector";
 import { decodePlan, parseFrame, type PlanFrame } from "../../domain/Plan/planFrames";
 import { ImportRefusedError } from "../../domain/Sync/importRefusal";
-import type { PendingImport } from "../../stores/prepareImport";
-import { preparePlanImport } from "../../stores/preparePlanImport";
+import { preparePlanImport } from "../../stores/Plan/preparePlanImport";
+import type { PendingImport } from "../../stores/Sync/prepareImport";
 import type { CalendarDate } from "../../types/time";
 
 export type ScanProblem = "damaged" | "newerVersion" | "outdated" | "failed";

@@ -1,8 +1,7 @@
 import { useEffect, useState } from "react";
-
 import { useServices, useStores } from "../../contexts/AppContext";
 import { limitTrackToVoyage } from "../../domain/Report/reportRoute";
-import { computeRecordsDigest, subscribeToReportRecords } from "../../stores/reportActions";
+import { computeRecordsDigest, subscribeToReportRecords } from "../../stores/Report/reportActions";
 import type { ReportModel } from "../../types/reportModel";
 import { ignoreError } from "../../utils/ignoreError";
 import { createTaskQueue } from "../../utils/taskQueue";

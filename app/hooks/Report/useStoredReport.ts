@@ -1,7 +1,6 @@
 import { useEffect, useMemo, useState } from "react";
 import { useStore } from "zustand";
-
-import { parseReportModel } from "../../stores/reportActions";
+import { parseReportModel } from "../../stores/Report/reportActions";
 import { useVoyageRecords } from "../Voyage/useVoyageRecords";
 
 /** Loads the active voyage's report. `report` is null if none has been generated. */

@@ -9,7 +9,7 @@ import {
   type ScheduleItemFormValues,
 } from "../../domain/Schedule/scheduleItemForm";
 import { suggestItemTitle } from "../../domain/Schedule/scheduleText";
-import { saveScheduleItem } from "../../stores/scheduleActions";
+import { saveScheduleItem } from "../../stores/Schedule/scheduleActions";
 import type { ScheduleItem } from "../../types/schedule";
 import type { CalendarDate } from "../../types/time";
 import { useSaveAction } from "../Common/useSaveAction";

@@ -1,9 +1,8 @@
 import { useEffect, useEffectEvent, useState } from "react";
 import { useWatch } from "react-hook-form";
-
 import { useServices } from "../../contexts/AppContext";
 import { storePhoto } from "../../services/Photos/photoFiles";
-import { removeDraftPhoto } from "../../stores/sightingDraftActions";
+import { removeDraftPhoto } from "../../stores/Sightings/sightingDraftActions";
 import type { PhotoPickResult } from "../../types/deviceServices";
 import { MAX_PHOTO_COUNT } from "../../types/sighting";
 import { ignoreError } from "../../utils/ignoreError";

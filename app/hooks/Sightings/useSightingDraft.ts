@@ -1,11 +1,10 @@
 import { zodResolver } from "@hookform/resolvers/zod";
 import { useEffect, useState } from "react";
 import { useForm, type UseFormReturn } from "react-hook-form";
-
 import { useServices, useStores } from "../../contexts/AppContext";
 import { buildSightingFormSchema, createDraft, toDraft } from "../../domain/Sightings/sightingForm";
 import { getFreshPosition } from "../../domain/Sightings/sightingPosition";
-import { discardSightingDraft } from "../../stores/sightingDraftActions";
+import { discardSightingDraft } from "../../stores/Sightings/sightingDraftActions";
 import type { SightingFormParams } from "../../types/navigation";
 import type { SightingDraft } from "../../types/sighting";
 import { ignoreError } from "../../utils/ignoreError";

@@ -3,7 +3,7 @@ import { SpeciesThumbnail } from "../../components/Species/SpeciesThumbnail";
 import { findSpecies } from "../../content/speciesCatalog";
 import { useServices, useStores } from "../../contexts/AppContext";
 import { useOverlays, type ToastContent } from "../../contexts/OverlayContext";
-import { commitSightingDraft } from "../../stores/sightingDraftActions";
+import { commitSightingDraft } from "../../stores/Sightings/sightingDraftActions";
 import type { SightingFormParams } from "../../types/navigation";
 import type { SightingDraft } from "../../types/sighting";
 import { useAppNavigation } from "../Common/useAppNavigation";

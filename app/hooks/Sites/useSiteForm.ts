@@ -9,7 +9,7 @@ import {
   toSiteFormInput,
   type SiteFormOutput,
 } from "../../domain/Sites/siteForm";
-import { saveSite } from "../../stores/siteActions";
+import { saveSite } from "../../stores/Sites/siteActions";
 import type { LandingSite } from "../../types/landingSite";
 import type { Coordinates } from "../../types/position";
 import { useDiscardGuard } from "../Common/useDiscardGuard";

@@ -4,8 +4,8 @@ import { planExportParts, type ExportPart } from "../../domain/Sync/planExportPa
 import { countOffVoyageSightings } from "../../domain/Sync/selectExportRecords";
 import { summarizeExport } from "../../domain/Sync/summarizeExport";
 import { planExportWithPhotos } from "../../services/Sync/exportArchive";
-import { buildExportPayload } from "../../stores/buildExportPayload";
 import { getActiveRecords } from "../../stores/selectors";
+import { buildExportPayload } from "../../stores/Sync/buildExportPayload";
 import type { SyncKind } from "../../types/sync";
 
 /** Takes a snapshot of the active voyage, so that the shared file holds exactly what the screen described. */

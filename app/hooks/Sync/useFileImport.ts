@@ -1,10 +1,9 @@
 import { useState } from "react";
-
 import { SAVE_ERROR_MESSAGE } from "../../constants/messages";
 import { useServices, useStores } from "../../contexts/AppContext";
 import { ImportRefusedError } from "../../domain/Sync/importRefusal";
 import { readArchive } from "../../services/Sync/readArchive";
-import { prepareImport, type PendingImport } from "../../stores/prepareImport";
+import { prepareImport, type PendingImport } from "../../stores/Sync/prepareImport";
 import { useAsyncAction } from "../Common/useAsyncAction";
 import { useCancellableTask } from "../Common/useCancellableTask";
 

@@ -1,6 +1,6 @@
 import { useStore, type StoreApi } from "zustand";
 import { useStores } from "../../contexts/AppContext";
-import type { VoyageRecords } from "../../stores/createVoyageRecords";
+import type { VoyageRecords } from "../../stores/Voyage/createVoyageRecords";
 
 /** The active voyage's stores; empty ones if no voyage is active. */
 export function useVoyageRecords(): VoyageRecords {

@@ -5,7 +5,7 @@ import { openSharedZip, parseCsv, readSharedText } from "../../../tests/helpers/
 import { addSightings, addWhaleEncounter } from "../../../tests/helpers/sightingRecords";
 import { startDeviceWithVoyage } from "../../../tests/helpers/testDevice";
 import { BUNDLED_SITES } from "../../content/bundledSites";
-import { markDuplicates } from "../../stores/duplicateActions";
+import { markDuplicates } from "../../stores/Report/duplicateActions";
 import { UNOBSERVED_TASK } from "../Files/taskControl";
 import { shareReportPdf, shareReportZip } from "./shareReport";
 
