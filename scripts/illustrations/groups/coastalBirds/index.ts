@@ -17,4 +17,34 @@ import { kelpGoose } from "./waterfowl/kelpGoose";
 import { falklandSteamerDuck, fuegianSteamerDuck } from "./waterfowl/steamerDucks";
 import { uplandGoose } from "./waterfowl/uplandGoose";
 
-export const illustrations: SpeciesIllustration[] = [kelpGull, dolphinGull, brownHoodedGull, southGeorgiaPipit, blackishCinclodes, cobbsWren, striatedCaracara, antarcticShag, imperialShag, southGeorgiaShag, macquarieShag, rockShag, aucklandIslandsShag, campbellIslandShag, magellanicOystercatcher, snowySheathbill, brownSkua, chileanSkua, southPolarSkua, antarcticTern, southAmericanTern, arcticTern, southGeorgiaPintail, crestedDuck, campbellTeal, kelpGoose, falklandSteamerDuck, fuegianSteamerDuck, uplandGoose].map(createIllustration);
+export const illustrations: SpeciesIllustration[] = [
+  kelpGull,
+  dolphinGull,
+  brownHoodedGull,
+  southGeorgiaPipit,
+  blackishCinclodes,
+  cobbsWren,
+  striatedCaracara,
+  antarcticShag,
+  imperialShag,
+  southGeorgiaShag,
+  macquarieShag,
+  rockShag,
+  aucklandIslandsShag,
+  campbellIslandShag,
+  magellanicOystercatcher,
+  snowySheathbill,
+  brownSkua,
+  chileanSkua,
+  southPolarSkua,
+  antarcticTern,
+  southAmericanTern,
+  arcticTern,
+  southGeorgiaPintail,
+  crestedDuck,
+  campbellTeal,
+  kelpGoose,
+  falklandSteamerDuck,
+  fuegianSteamerDuck,
+  uplandGoose,
+].map(createIllustration);
