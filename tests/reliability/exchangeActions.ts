@@ -1,3 +1,6 @@
+import { buildJourney } from "../../app/domain/Journey/buildJourney";
+import { EMPTY_TRACK } from "../../app/domain/Track/buildTrack";
+import { shareJourneyBook } from "../../app/services/Book/shareJourneyBook";
 import { UNOBSERVED_TASK } from "../../app/services/Files/taskControl";
 import { shareOpenExport } from "../../app/services/OpenData/shareOpenExport";
 import { shareReportPdf, shareReportZip } from "../../app/services/Report/shareReport";
@@ -60,6 +63,17 @@ export const EXCHANGE_ACTIONS = {
     runAction({ services, voyage, records }) {
       const { points } = records.track.getState();
       return shareOpenExport(services, { format: "gpx", voyage, points, sightings: [] }, UNOBSERVED_TASK);
+    },
+  },
+  "sharing the journey book": {
+    runAction({ services, voyage, records }) {
+      const sightings = records.sightings.getState().records;
+      const journey = buildJourney(
+        { voyage, sightings, diaryNotes: [], track: EMPTY_TRACK, landings: [] },
+        voyage.endDate,
+      );
+      const book = { voyage, journey, sites: [], units: "nautical", coverAsset: 1, speciesImages: new Map() };
+      return shareJourneyBook(services, book, UNOBSERVED_TASK);
     },
   },
   "sharing the report as a zip": {
