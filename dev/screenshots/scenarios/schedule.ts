@@ -68,4 +68,9 @@ export const scenarios: Scenario[] = [
     initialData: "sampleVoyage",
     runSteps: (app) => advanceHours(app, 8, "Tomorrow"),
   },
+  {
+    name: "next-today-finished",
+    initialData: "sampleVoyage",
+    runSteps: (app) => advanceHours(app, 24, "Nothing more today"),
+  },
 ];

@@ -56,6 +56,11 @@ export const scenarios: Scenario[] = [
     await app.page.evaluate(() => iceblink.actions.setGpsLost(true));
     await app.pressControls("Add site", "Use my position");
   }),
+  buildSitesScenario("form-timeout", async (app) => {
+    await app.page.evaluate(() => iceblink.actions.setGpsLost(true));
+    await app.pressControls("Add site", "Use my position");
+    await app.findText("No position yet").waitFor({ timeout: 60_000 });
+  }),
   buildSitesScenario("form-denied", async (app) => {
     await app.denyPermissions();
     await app.pressControls("Add site", "Use my position");
